@@ -1,0 +1,40 @@
+// Hermes has no Intl.PluralRules, which i18next requires.
+import "intl-pluralrules";
+import { createInstance, type i18n as I18n, type ResourceLanguage } from "i18next";
+import type { Language } from "./languages";
+import type english from "./locales/en";
+
+declare module "i18next" {
+  interface CustomTypeOptions {
+    defaultNS: "common";
+    resources: typeof english;
+  }
+}
+
+const resourceLoaders: Record<Language, () => Promise<{ default: ResourceLanguage }>> = {
+  en: () => import("./locales/en"),
+  fr: () => import("./locales/fr"),
+  de: () => import("./locales/de"),
+  es: () => import("./locales/es"),
+};
+
+export async function activateLanguage(i18n: I18n, language: Language): Promise<void> {
+  const { default: namespaces } = await resourceLoaders[language]();
+  for (const [namespace, messages] of Object.entries(namespaces)) {
+    i18n.addResourceBundle(language, namespace, messages);
+  }
+  await i18n.changeLanguage(language);
+}
+
+export async function createI18n(language: Language): Promise<I18n> {
+  const i18n = createInstance();
+  // React Native renders strings as text, and the report escapes them where it builds HTML.
+  await i18n.init({
+    resources: {},
+    defaultNS: "common",
+    fallbackLng: false,
+    interpolation: { escapeValue: false },
+  });
+  await activateLanguage(i18n, language);
+  return i18n;
+}

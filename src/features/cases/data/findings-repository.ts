@@ -1,0 +1,13 @@
+import type { SqlExecutor } from "../../../core/database/sql";
+import { findRecord, upsertRecord, type Table } from "../../../core/database/table";
+import { findingsSchema, type Findings } from "../domain/findings";
+
+const findingsTable: Table<Findings> = { name: "findings", schema: findingsSchema, primaryKey: "caseId" };
+
+export function findFindings(executor: SqlExecutor, caseId: string): Promise<Findings | null> {
+  return findRecord(executor, findingsTable, caseId);
+}
+
+export function upsertFindings(executor: SqlExecutor, findings: Findings): Promise<void> {
+  return upsertRecord(executor, findingsTable, findings);
+}

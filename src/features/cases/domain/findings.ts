@@ -1,0 +1,11 @@
+import * as z from "zod";
+import { calendarDateSchema, freeTextSchema, idSchema } from "../../../core/field-schemas";
+
+export const findingsSchema = z.object({
+  caseId: idSchema,
+  procedureDate: calendarDateSchema.nullable(),
+  text: freeTextSchema,
+  implants: freeTextSchema.nullable(),
+});
+
+export type Findings = z.infer<typeof findingsSchema>;
