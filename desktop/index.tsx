@@ -1,0 +1,4 @@
+import { createDesktopServices } from "../src/platform/desktop/create-desktop-services";
+import { mountApp } from "./mount-app";
+
+mountApp(createDesktopServices());

@@ -1,0 +1,92 @@
+import type { ReactElement } from "react";
+import { View, type DimensionValue } from "react-native";
+import { createStylesHook } from "../theme/surface";
+import { radii, spacing } from "../theme/tokens";
+import { AppText } from "./app-text";
+
+export interface GaugeScale {
+  min: number;
+  max: number;
+  /** Evenly spaced from `min` to `max`, both included. */
+  tickLabels: readonly string[];
+}
+
+interface RangeGaugeProps {
+  scale: GaugeScale;
+  /** The reference range. A missing bound extends the band to that end of the scale. */
+  band: { min?: number; max?: number };
+  value: number;
+  isOutOfRange: boolean;
+}
+
+/** A graduated scale with the reference band and a marker. The adjacent text carries the same information. */
+export function RangeGauge({ scale, band, value, isOutOfRange }: RangeGaugeProps): ReactElement {
+  const styles = useStyles();
+  const getPercent = (position: number): number =>
+    Math.min(100, Math.max(0, ((position - scale.min) / (scale.max - scale.min)) * 100));
+  const bandLeft: DimensionValue = `${getPercent(band.min ?? scale.min)}%`;
+  const bandRight: DimensionValue = `${100 - getPercent(band.max ?? scale.max)}%`;
+  const lastIndex = scale.tickLabels.length - 1;
+
+  return (
+    <View aria-hidden style={styles.gauge}>
+      <View style={styles.track}>
+        <View style={[styles.band, { left: bandLeft, right: bandRight }]} />
+        {scale.tickLabels.slice(1, lastIndex).map((label) => (
+          <View key={label} style={styles.tick} />
+        ))}
+        <View
+          style={[styles.marker, isOutOfRange && styles.markerOutOfRange, { left: `${getPercent(value)}%` }]}
+        />
+      </View>
+      <View style={styles.labels}>
+        {scale.tickLabels.map((label, index) => (
+          <AppText
+            key={label}
+            variant="small"
+            color="textMuted"
+            maxFontSizeMultiplier={1.2}
+            style={[styles.label, index === 0 && styles.firstLabel, index === lastIndex && styles.lastLabel]}
+          >
+            {label}
+          </AppText>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((palette) => ({
+  gauge: { gap: spacing.xs, paddingTop: spacing.xs },
+  track: {
+    height: 10,
+    flexDirection: "row",
+    justifyContent: "space-evenly",
+    backgroundColor: palette.track,
+    borderRadius: radii.pill,
+  },
+  tick: { width: 1, backgroundColor: palette.card },
+  band: {
+    position: "absolute",
+    top: 0,
+    bottom: 0,
+    backgroundColor: palette.rangeBand,
+    borderColor: palette.success,
+    borderLeftWidth: 1.5,
+    borderRightWidth: 1.5,
+  },
+  marker: {
+    position: "absolute",
+    top: -3,
+    bottom: -3,
+    width: 4,
+    marginLeft: -2,
+    borderRadius: 2,
+    backgroundColor: palette.text,
+  },
+  markerOutOfRange: { backgroundColor: palette.warning },
+  labels: { flexDirection: "row" },
+  label: { flex: 2, textAlign: "center" },
+  firstLabel: { flex: 1, textAlign: "left" },
+  lastLabel: { flex: 1, textAlign: "right" },
+}));

@@ -1,0 +1,7 @@
+import type { ReactElement } from "react";
+import { Screen } from "../../../components/screen";
+import { ScreenHeader } from "../../../components/screen-header";
+
+export default function ImageComparisonScreen(): ReactElement {
+  return <Screen header={<ScreenHeader />}>{null}</Screen>;
+}

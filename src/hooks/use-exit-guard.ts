@@ -1,0 +1,37 @@
+import { useNavigation, usePreventRemove } from "@react-navigation/native";
+import { useRef } from "react";
+import { useTranslation } from "react-i18next";
+import { requestConfirmation } from "../components/modals/request-choice";
+
+interface ExitGuard {
+  /** Call after a save, before navigating away: the screen then closes without the question. */
+  allowExit: () => void;
+}
+
+/** Asks before the back button, Android back or the iOS swipe discards unsaved work. */
+export function useExitGuard(hasUnsavedWork: boolean, onDiscard?: () => Promise<void>): ExitGuard {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isExitAllowedRef = useRef(false);
+
+  usePreventRemove(hasUnsavedWork, async ({ data }) => {
+    if (!isExitAllowedRef.current) {
+      const isConfirmed = await requestConfirmation({
+        title: t("unsavedWork.title"),
+        message: t("unsavedWork.message"),
+        confirmLabel: t("unsavedWork.discard"),
+        cancelLabel: t("unsavedWork.keepEditing"),
+        isDestructive: true,
+      });
+      if (!isConfirmed) return;
+      await onDiscard?.();
+    }
+    navigation.dispatch(data.action);
+  });
+
+  return {
+    allowExit: () => {
+      isExitAllowedRef.current = true;
+    },
+  };
+}

@@ -1,0 +1,42 @@
+import { wrap } from "comlink";
+import { DatabaseLockedError, StorageUnavailableError } from "../../../core/errors";
+import type { DatabaseService } from "../../../core/services/core-services";
+import type { DatabaseWorker } from "./database-worker";
+
+async function requestPersistentStorage(): Promise<void> {
+  try {
+    await navigator.storage.getDirectory();
+  } catch (error) {
+    throw new StorageUnavailableError(error);
+  }
+  // Not awaited: Firefox resolves this only after the user answers its prompt.
+  void navigator.storage.persist();
+}
+
+export function createDesktopDatabase(): DatabaseService {
+  const worker = wrap<DatabaseWorker>(new Worker(new URL("./database-worker.ts", import.meta.url)));
+  let isInstalled = false;
+
+  async function installFileSystem(): Promise<void> {
+    if (isInstalled) return;
+    await requestPersistentStorage();
+    if (!(await worker.acquireLock())) throw new DatabaseLockedError();
+    await worker.installFileSystem();
+    isInstalled = true;
+  }
+
+  return {
+    async hasDatabaseFile() {
+      await installFileSystem();
+      return worker.hasDatabaseFile();
+    },
+    async openConnection() {
+      await installFileSystem();
+      await worker.openConnection();
+      return {
+        executeSql: (sql, parameters) => worker.executeSql(sql, parameters),
+        closeConnection: () => worker.closeConnection(),
+      };
+    },
+  };
+}

@@ -1,0 +1,26 @@
+import type { AppServices } from "../../core/services/app-services";
+import { createArchiveServices } from "./archive/create-archive-services";
+import { createCanvasServices } from "./canvas/create-canvas-services";
+import { copyBundledAsset } from "./core/copy-bundled-asset";
+import { createDesktopDatabase } from "./core/desktop-database";
+import { DesktopDateField } from "./core/desktop-date-field";
+import { desktopFileStore } from "./core/desktop-file-store";
+import { resolveImageUri } from "./core/resolve-image-uri";
+import { createExportServices } from "./export/create-export-services";
+import { createImageServices } from "./image/create-image-services";
+
+export function createDesktopServices(): AppServices {
+  return {
+    database: createDesktopDatabase(),
+    fileStore: desktopFileStore,
+    locale: { getLanguageTags: () => navigator.languages },
+    clock: { getCurrentTime: () => new Date() },
+    DateField: DesktopDateField,
+    resolveImageUri,
+    copyBundledAsset,
+    ...createImageServices(),
+    ...createCanvasServices(),
+    ...createExportServices(),
+    ...createArchiveServices(),
+  };
+}

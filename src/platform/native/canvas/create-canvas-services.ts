@@ -1,0 +1,5 @@
+import type { CanvasServices } from "../../../core/services/canvas-services";
+
+export function createCanvasServices(): CanvasServices {
+  return {};
+}

@@ -1,0 +1,22 @@
+import { CachesDirectoryPath, DocumentDirectoryPath, mkdir } from "@dr.pogodin/react-native-fs";
+import { IMAGE_DIRECTORY } from "../../../core/services/file-store";
+
+/** Holds the database and the images. nitro-sqlite resolves this name against the document directory. */
+export const DATA_DIRECTORY_NAME = "osteaxis";
+export const DATA_DIRECTORY = `${DocumentDirectoryPath}/${DATA_DIRECTORY_NAME}`;
+// Android shares files from the internal cache only.
+const CACHE_DIRECTORY = `${CachesDirectoryPath}/osteaxis`;
+
+export function getAbsolutePath(storePath: string): string {
+  const rootDirectory = storePath.startsWith(IMAGE_DIRECTORY) ? DATA_DIRECTORY : CACHE_DIRECTORY;
+  return `${rootDirectory}/${storePath}`;
+}
+
+export function getFileUri(storePath: string): string {
+  return `file://${getAbsolutePath(storePath)}`;
+}
+
+/** Runs at every launch, because iOS can reset the backup exclusion. */
+export function createDataDirectory(): Promise<void> {
+  return mkdir(DATA_DIRECTORY, { NSURLIsExcludedFromBackupKey: true });
+}

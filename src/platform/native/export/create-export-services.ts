@@ -1,0 +1,5 @@
+import type { ExportServices } from "../../../core/services/export-services";
+
+export function createExportServices(): ExportServices {
+  return {};
+}
