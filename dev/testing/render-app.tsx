@@ -3,7 +3,7 @@ import { render } from "@testing-library/react-native";
 import { App } from "../../src/app";
 import type { AppServices } from "../../src/core/services/app-services";
 import type { SeedRecords } from "../seed/insert-records";
-import { createArchiveStandIns } from "../stand-ins/archive/create-archive-stand-ins";
+import { createMemoryArchiver } from "../stand-ins/archive/memory-archiver";
 import { createCanvasStandIns } from "../stand-ins/canvas/create-canvas-stand-ins";
 import { TextDateField } from "../stand-ins/core/text-date-field";
 import { createExportStandIns } from "../stand-ins/export/create-export-stand-ins";
@@ -18,9 +18,10 @@ interface RenderedApp {
   switches: Switches;
 }
 
-export function createTestServices({ storageServices, fileStore }: TestStorage): AppServices {
+export function createTestServices({ storageServices, fileStore, files }: TestStorage): AppServices {
   return {
     ...storageServices,
+    archiver: createMemoryArchiver(fileStore, files),
     locale: { getLanguageTags: () => ["en-GB"] },
     DateField: TextDateField,
     resolveImageUri: async (path) => `file:///${path}`,
@@ -29,7 +30,6 @@ export function createTestServices({ storageServices, fileStore }: TestStorage):
     ...createImageStandIns(fileStore),
     ...createCanvasStandIns(fileStore),
     ...createExportStandIns(fileStore),
-    ...createArchiveStandIns(fileStore),
   };
 }
 

@@ -16,11 +16,31 @@ interface SliderProps {
   onChangeEnd?: (value: number) => void;
 }
 
+const KEY_STEP_COUNTS: Record<string, number> = { ArrowLeft: -1, ArrowDown: -1, ArrowRight: 1, ArrowUp: 1 };
+
 export function Slider({ label, value, min, max, step, onChange, onChangeEnd }: SliderProps): ReactElement {
   const palette = usePalette();
+
+  function handleKeyDown(event: { nativeEvent: { key: string }; stopPropagation: () => void }): void {
+    const stepCount = KEY_STEP_COUNTS[event.nativeEvent.key];
+    if (stepCount === undefined) return;
+    event.stopPropagation();
+    const nextValue = Math.min(max, Math.max(min, value + stepCount * step));
+    onChange(nextValue);
+    onChangeEnd?.(nextValue);
+  }
+
+  // The library's desktop slider has no keyboard support, and its prop types lack `onKeyDown`.
+  const keyboardProps = { tabIndex: 0, onKeyDown: handleKeyDown } as const;
+
   return (
     <NativeSlider
       accessibilityLabel={label}
+      aria-valuemin={min}
+      aria-valuemax={max}
+      // A fractional accessibility value crashes Fabric.
+      aria-valuenow={Math.round(value)}
+      {...keyboardProps}
       value={value}
       minimumValue={min}
       maximumValue={max}

@@ -1,5 +1,5 @@
 import type { AppServices } from "../../core/services/app-services";
-import { createArchiveServices } from "./archive/create-archive-services";
+import { desktopArchiver } from "./archive/desktop-archiver";
 import { createCanvasServices } from "./canvas/create-canvas-services";
 import { copyBundledAsset } from "./core/copy-bundled-asset";
 import { createDesktopDatabase } from "./core/desktop-database";
@@ -13,6 +13,7 @@ export function createDesktopServices(): AppServices {
   return {
     database: createDesktopDatabase(),
     fileStore: desktopFileStore,
+    archiver: desktopArchiver,
     locale: { getLanguageTags: () => navigator.languages },
     clock: { getCurrentTime: () => new Date() },
     DateField: DesktopDateField,
@@ -21,6 +22,5 @@ export function createDesktopServices(): AppServices {
     ...createImageServices(),
     ...createCanvasServices(),
     ...createExportServices(),
-    ...createArchiveServices(),
   };
 }

@@ -1,6 +1,6 @@
 import { getLocales } from "react-native-localize";
 import type { AppServices } from "../../core/services/app-services";
-import { createArchiveServices } from "./archive/create-archive-services";
+import { nativeArchiver } from "./archive/native-archiver";
 import { createCanvasServices } from "./canvas/create-canvas-services";
 import { copyBundledAsset } from "./core/copy-bundled-asset";
 import { nativeDatabase } from "./core/native-database";
@@ -14,6 +14,7 @@ export function createNativeServices(): AppServices {
   return {
     database: nativeDatabase,
     fileStore: nativeFileStore,
+    archiver: nativeArchiver,
     locale: { getLanguageTags: () => getLocales().map((locale) => locale.languageTag) },
     clock: { getCurrentTime: () => new Date() },
     DateField: NativeDateField,
@@ -22,6 +23,5 @@ export function createNativeServices(): AppServices {
     ...createImageServices(),
     ...createCanvasServices(),
     ...createExportServices(),
-    ...createArchiveServices(),
   };
 }

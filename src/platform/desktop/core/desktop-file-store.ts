@@ -15,9 +15,10 @@ async function ignoreMissingPath<Result>(operation: Promise<Result>): Promise<Re
   }
 }
 
-async function getDirectory(names: readonly string[], create = false): Promise<FileSystemDirectoryHandle> {
+export async function getStoreDirectory(path: string, create = false): Promise<FileSystemDirectoryHandle> {
   let directory = await navigator.storage.getDirectory();
-  for (const name of names) directory = await directory.getDirectoryHandle(name, { create });
+  for (const name of path.split("/").filter(Boolean))
+    directory = await directory.getDirectoryHandle(name, { create });
   return directory;
 }
 
@@ -25,8 +26,11 @@ async function locateEntry(
   path: string,
   create = false,
 ): Promise<{ directory: FileSystemDirectoryHandle; name: string }> {
-  const directory = await getDirectory(path.split("/").slice(0, -1), create);
-  return { directory, name: path.slice(path.lastIndexOf("/") + 1) };
+  const nameIndex = path.lastIndexOf("/") + 1;
+  return {
+    directory: await getStoreDirectory(path.slice(0, nameIndex), create),
+    name: path.slice(nameIndex),
+  };
 }
 
 /** Returns the stored file without reading it into memory. */
@@ -58,7 +62,7 @@ async function readBlob(blob: Blob): Promise<Uint8Array> {
 }
 
 async function listFiles(directoryPath: string): Promise<string[]> {
-  const directory = await ignoreMissingPath(getDirectory(directoryPath.split("/")));
+  const directory = await ignoreMissingPath(getStoreDirectory(directoryPath));
   const paths: string[] = [];
   for await (const entry of directory?.values() ?? []) {
     if (entry.kind === "file") paths.push(`${directoryPath}/${entry.name}`);
