@@ -1,0 +1,96 @@
+import { buildContourPath, formatPathPoint } from "../../../../core/geometry/contour";
+import { computeCrossProduct, computeDistance, getVector, type Point } from "../../../../core/geometry/point";
+import type { Palette } from "../../../../theme/tokens";
+import type { AnatomyPart } from "./anatomy/anatomy-part";
+import type { Drawing } from "./drawing";
+import type { Mark } from "./marks";
+
+/** The attributes of one SVG path. */
+interface DrawingPath {
+  d: string;
+  fill: string;
+  fillOpacity?: number;
+  stroke?: string;
+  strokeOpacity?: number;
+  strokeWidth?: number;
+  strokeDasharray?: number[];
+}
+
+interface PathStyle {
+  palette: Palette;
+  /** Drawing units per screen point. Lines keep their width on screen at every zoom. */
+  unitsPerPoint: number;
+}
+
+function buildAnatomyPath(
+  { kind, contours }: AnatomyPart,
+  { palette, unitsPerPoint }: PathStyle,
+): DrawingPath {
+  return {
+    d: contours.map((contour) => buildContourPath(contour, kind !== "detail")).join(""),
+    fill: { bone: palette.primaryTint, contextBone: palette.card, detail: "none" }[kind],
+    stroke: palette.textSecondary,
+    strokeOpacity: kind === "bone" ? 1 : 0.5,
+    strokeWidth: (kind === "bone" ? 1 : 0.8) * unitsPerPoint,
+  };
+}
+
+function buildMarkPaths(mark: Mark, { palette, unitsPerPoint }: PathStyle): DrawingPath[] {
+  const start = formatPathPoint(mark.start);
+  const end = formatPathPoint(mark.end);
+  if (mark.kind === "line") {
+    const isReference = mark.role === "reference";
+    return [
+      {
+        d: `M${start}L${end}`,
+        fill: "none",
+        stroke: { primary: palette.primary, secondary: palette.success, reference: palette.text }[mark.role],
+        strokeWidth: (isReference ? 1 : 1.6) * unitsPerPoint,
+        strokeDasharray: isReference ? [2 * unitsPerPoint, 2.5 * unitsPerPoint] : undefined,
+      },
+    ];
+  }
+  const { vertex } = mark;
+  const radius = computeDistance(vertex, mark.start).toFixed(2);
+  const isClockwise = computeCrossProduct(getVector(vertex, mark.start), getVector(vertex, mark.end)) > 0;
+  const arc = `M${start}A${radius} ${radius} 0 0 ${isClockwise ? 1 : 0} ${end}`;
+  return [
+    { d: `${arc}L${formatPathPoint(vertex)}Z`, fill: palette.primary, fillOpacity: 0.35 },
+    { d: arc, fill: "none", stroke: palette.text, strokeWidth: 1.2 * unitsPerPoint },
+  ];
+}
+
+function buildCirclePath({ x, y }: Point, radius: number): string {
+  const arc = `A${radius.toFixed(2)} ${radius.toFixed(2)} 0 0 0 `;
+  const left = formatPathPoint({ x: x - radius, y });
+  return `M${left}${arc}${formatPathPoint({ x: x + radius, y })}${arc}${left}Z`;
+}
+
+function buildHighlightPaths(point: Point, { palette, unitsPerPoint }: PathStyle): DrawingPath[] {
+  return [
+    { d: buildCirclePath(point, 8 * unitsPerPoint), fill: palette.success, fillOpacity: 0.28 },
+    {
+      d: buildCirclePath(point, 3.2 * unitsPerPoint),
+      fill: palette.success,
+      stroke: palette.text,
+      strokeWidth: 1.2 * unitsPerPoint,
+    },
+  ];
+}
+
+/** Returns the anatomy with `activePoint` highlighted or, without one, with the tool's lines and angles. */
+export function buildDrawingPaths(
+  drawing: Drawing,
+  activePoint: Point | undefined,
+  style: PathStyle,
+): DrawingPath[] {
+  const anatomyPaths = drawing.anatomy.map((part) => buildAnatomyPath(part, style));
+  if (activePoint === undefined) {
+    return [...anatomyPaths, ...drawing.marks.flatMap((mark) => buildMarkPaths(mark, style))];
+  }
+  const guidePaths = drawing.marks
+    .filter((mark) => mark.kind === "line" && mark.role !== "reference")
+    .flatMap((mark) => buildMarkPaths(mark, style))
+    .map((path) => ({ ...path, strokeOpacity: 0.6, strokeWidth: style.unitsPerPoint }));
+  return [...anatomyPaths, ...guidePaths, ...buildHighlightPaths(activePoint, style)];
+}
