@@ -1,5 +1,11 @@
 import type { SqlExecutor } from "../../../core/database/sql";
-import { getRecord, selectRecords, upsertRecord, type Table } from "../../../core/database/table";
+import {
+  deleteRecord,
+  getRecord,
+  selectRecords,
+  upsertRecord,
+  type Table,
+} from "../../../core/database/table";
 import { caseImageSchema, type CaseImage } from "../domain/case-image";
 
 const imageTable: Table<CaseImage> = {
@@ -19,4 +25,30 @@ export function listCaseImages(executor: SqlExecutor, caseId: string): Promise<C
 
 export function upsertImage(executor: SqlExecutor, image: CaseImage): Promise<void> {
   return upsertRecord(executor, imageTable, image);
+}
+
+export function deleteImageRow(executor: SqlExecutor, imageId: string): Promise<void> {
+  return deleteRecord(executor, imageTable, imageId);
+}
+
+/** The records that are deleted with an image. */
+export type ImageDependentCounts = Record<"measurements" | "annotations" | "plans", number>;
+
+export async function countImageDependents(
+  executor: SqlExecutor,
+  imageId: string,
+): Promise<ImageDependentCounts> {
+  const [row] = await executor.executeSql(
+    `SELECT
+       (SELECT count(*) FROM measurements WHERE imageId = ?) AS measurements,
+       (SELECT count(*) FROM annotations WHERE imageId = ?) AS annotations,
+       (SELECT count(*) FROM plans JOIN measurements ON measurements.id = sourceMeasurementId
+        WHERE imageId = ?) AS plans`,
+    [imageId, imageId, imageId],
+  );
+  return {
+    measurements: Number(row?.measurements),
+    annotations: Number(row?.annotations),
+    plans: Number(row?.plans),
+  };
 }
