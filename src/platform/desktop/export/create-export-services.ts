@@ -1,5 +1,18 @@
 import type { ExportServices } from "../../../core/services/export-services";
+import { downloadFile } from "./download-file";
 
+/** The capture and PDF libraries load on first use. */
 export function createExportServices(): ExportServices {
-  return {};
+  return {
+    viewCapture: {
+      // A capture is drawn from the DOM, not from the screen, so the display's density does not matter.
+      getPixelRatio: () => 1,
+      captureView: async (view, target) => (await import("./view-capture")).captureView(view, target),
+      inspectImage: async (path) => (await import("./view-capture")).inspectImage(path),
+    },
+    pdfRenderer: {
+      renderPdf: async (html, path) => (await import("./pdf/render-pdf")).renderPdf(html, path),
+    },
+    shareSheet: { shareFile: downloadFile },
+  };
 }
