@@ -1,7 +1,76 @@
-import type { ReactElement } from "react";
+import Pencil from "lucide-react-native/icons/pencil";
+import Share from "lucide-react-native/icons/share";
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { ScrollView, StyleSheet } from "react-native";
+import { Button } from "../../../components/button";
+import { IconButton } from "../../../components/icon-button";
+import { QueryStateScreen } from "../../../components/query-state";
 import { Screen } from "../../../components/screen";
 import { ScreenHeader } from "../../../components/screen-header";
+import { useDatabaseQuery } from "../../../core/storage/database-query";
+import type { ScreenProps } from "../../../navigation/routes";
+import { sizes, spacing, typography } from "../../../theme/tokens";
+import { loadCaseContents } from "../../report/data/load-case-contents";
+import { CaseMenu } from "../components/case-menu";
+import { CaseSections } from "../components/case-sections";
 
-export default function CaseDetailScreen(): ReactElement {
-  return <Screen header={<ScreenHeader />}>{null}</Screen>;
+const SCROLL_EVENT_INTERVAL_MS = 50;
+
+export default function CaseDetailScreen({ route, navigation }: ScreenProps<"CaseDetail">): ReactElement {
+  const { caseId } = route.params;
+  const { t } = useTranslation(["caseDetail", "cases"]);
+  const query = useDatabaseQuery(["caseDetail", caseId], (database) => loadCaseContents(database, caseId));
+  const [isHeadingVisible, setIsHeadingVisible] = useState(true);
+
+  if (query.data === undefined) return <QueryStateScreen query={query} />;
+  const contents = query.data;
+  return (
+    <Screen
+      header={
+        <ScreenHeader
+          isTransparent={isHeadingVisible}
+          title={isHeadingVisible ? undefined : contents.caseRecord.label}
+        >
+          <IconButton
+            icon={Pencil}
+            label={t("cases:editor.editTitle")}
+            onPress={() => navigation.navigate("CaseEditor", { caseId })}
+          />
+          <CaseMenu caseRecord={contents.caseRecord} />
+        </ScreenHeader>
+      }
+      secondaryAction={
+        <Button
+          variant="secondary"
+          icon={Share}
+          label={t("export.action")}
+          onPress={() => navigation.navigate("Export", { caseId })}
+        />
+      }
+      mainAction={
+        <Button label={t("plans.add")} onPress={() => navigation.navigate("Planner", { caseId })} />
+      }
+    >
+      <ScrollView
+        onScroll={(event) =>
+          setIsHeadingVisible(event.nativeEvent.contentOffset.y < typography.title.lineHeight)
+        }
+        scrollEventThrottle={SCROLL_EVENT_INTERVAL_MS}
+        contentContainerStyle={styles.content}
+      >
+        <CaseSections contents={contents} />
+      </ScrollView>
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  content: {
+    width: "100%",
+    maxWidth: sizes.contentMaxWidth,
+    alignSelf: "center",
+    paddingHorizontal: spacing.gutter,
+    paddingBottom: spacing.lg,
+  },
+});

@@ -9,3 +9,7 @@ export const findingsSchema = z.object({
 });
 
 export type Findings = z.infer<typeof findingsSchema>;
+
+export function isFindingsEmpty({ procedureDate, text, implants }: Findings): boolean {
+  return procedureDate === null && text === "" && implants === null;
+}

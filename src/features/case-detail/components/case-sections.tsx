@@ -1,0 +1,42 @@
+import { memo, type ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { useWindowLayout } from "../../../hooks/use-window-layout";
+import { spacing } from "../../../theme/tokens";
+import type { CaseContents } from "../../report/domain/case-contents";
+import { CaseHeading } from "./case-heading";
+import { ExportSection } from "./export-section";
+import { FindingsSection } from "./findings-section";
+import { ImagesSection } from "./images-section";
+import { NotesSection } from "./notes-section";
+
+/** The body of Case Detail: one column on a phone, two on a wide window. */
+export const CaseSections = memo(function CaseSections({
+  contents,
+}: {
+  contents: CaseContents;
+}): ReactElement {
+  const { isWide } = useWindowLayout();
+  const { caseRecord } = contents;
+  const columnStyle = [styles.stack, isWide && styles.column];
+  return (
+    <View style={styles.stack}>
+      <CaseHeading caseRecord={caseRecord} />
+      <View style={isWide ? styles.columns : styles.stack}>
+        <View style={columnStyle}>
+          <ImagesSection contents={contents} />
+        </View>
+        <View style={columnStyle}>
+          <FindingsSection contents={contents} />
+          <NotesSection caseRecord={caseRecord} />
+          <ExportSection caseId={caseRecord.id} />
+        </View>
+      </View>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  stack: { gap: spacing.sm },
+  columns: { flexDirection: "row", gap: spacing.lg },
+  column: { flex: 1 },
+});

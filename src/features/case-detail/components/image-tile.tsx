@@ -1,0 +1,66 @@
+import Ellipsis from "lucide-react-native/icons/ellipsis";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { AppText } from "../../../components/app-text";
+import { Icon } from "../../../components/icon";
+import { Touchable } from "../../../components/touchable";
+import { joinDetails } from "../../../core/i18n/join-details";
+import { useFormatter } from "../../../core/preferences/preferences-provider";
+import { useAppNavigation } from "../../../navigation/routes";
+import { palettes, radii, sizes, spacing } from "../../../theme/tokens";
+import { ImageThumbnail } from "../../images/components/image-thumbnail";
+import type { CaseImage } from "../../images/domain/case-image";
+
+interface ImageTileProps {
+  image: CaseImage;
+  /** The 1-based position among the images of its stage. */
+  position: number;
+}
+
+export function ImageTile({ image, position }: ImageTileProps): ReactElement {
+  const { t } = useTranslation(["caseDetail", "common"]);
+  const { formatDate } = useFormatter();
+  const navigation = useAppNavigation();
+  const name = t("images.name", { stage: t(`common:stages.${image.stage}`), position });
+  const caption = joinDetails([image.caption, image.takenAt && formatDate(image.takenAt)]);
+  return (
+    <View style={styles.tile}>
+      <Touchable aria-label={name} onPress={() => navigation.navigate("Workspace", { imageId: image.id })}>
+        <ImageThumbnail path={image.thumbPath} style={styles.thumbnail} />
+      </Touchable>
+      {caption !== "" && (
+        <AppText variant="small" color="textMuted" numberOfLines={2}>
+          {caption}
+        </AppText>
+      )}
+      <Touchable
+        aria-label={t("images.details", { name })}
+        onPress={() => navigation.navigate("ImageDetails", { imageId: image.id })}
+        style={styles.detailsButton}
+      >
+        <View style={styles.detailsIcon}>
+          <Icon icon={Ellipsis} color="onPrimary" size={sizes.iconSmall} />
+        </View>
+      </Touchable>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { gap: spacing.xs },
+  thumbnail: {
+    width: "100%",
+    aspectRatio: 1,
+  },
+  detailsButton: {
+    position: "absolute",
+    top: 0,
+    right: 0,
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    alignItems: "flex-end",
+    padding: spacing.xs + spacing.xxs,
+  },
+  detailsIcon: { padding: spacing.xs, borderRadius: radii.pill, backgroundColor: palettes.dark.backdrop },
+});

@@ -1,0 +1,75 @@
+import Columns from "lucide-react-native/icons/columns-2";
+import ImagePlus from "lucide-react-native/icons/image-plus";
+import Plus from "lucide-react-native/icons/plus";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { AppText } from "../../../components/app-text";
+import { Button } from "../../../components/button";
+import { PagedItems } from "../../../components/paged-items";
+import { Section } from "../../../components/section";
+import { TileGrid } from "../../../components/tile-grid";
+import { joinDetails } from "../../../core/i18n/join-details";
+import { useAppNavigation } from "../../../navigation/routes";
+import { STAGES, type CaseImage, type Stage } from "../../images/domain/case-image";
+import type { CaseContents } from "../../report/domain/case-contents";
+import { EmptySection } from "./empty-section";
+import { ImageTile } from "./image-tile";
+
+const COLUMN_COUNT = 3;
+const INITIAL_ROW_COUNT = 2;
+
+function StageImages({ stage, images }: { stage: Stage; images: readonly CaseImage[] }): ReactElement | null {
+  const { t } = useTranslation();
+  // Newest first, so that an added image is never on a later page.
+  const stageImages = images.filter((image) => image.stage === stage).reverse();
+  if (stageImages.length === 0) return null;
+  return (
+    <>
+      <AppText role="heading" aria-level={3} variant="label" color="textMuted">
+        {joinDetails([t(`stages.${stage}`), String(stageImages.length)])}
+      </AppText>
+      <PagedItems items={stageImages} initialCount={COLUMN_COUNT * INITIAL_ROW_COUNT}>
+        {(visibleImages) => (
+          <TileGrid columnCount={COLUMN_COUNT}>
+            {visibleImages.map((image, index) => (
+              <ImageTile key={image.id} image={image} position={stageImages.length - index} />
+            ))}
+          </TileGrid>
+        )}
+      </PagedItems>
+    </>
+  );
+}
+
+export function ImagesSection({ contents }: { contents: CaseContents }): ReactElement {
+  const { t } = useTranslation("caseDetail");
+  const navigation = useAppNavigation();
+  const { images } = contents;
+  const caseId = contents.caseRecord.id;
+  return (
+    <Section
+      title={t("images.title")}
+      action={
+        <Button
+          variant="link"
+          icon={Plus}
+          label={t("images.add")}
+          onPress={() => navigation.navigate("ImageImport", { caseId })}
+        />
+      }
+    >
+      {images.length === 0 && <EmptySection icon={ImagePlus} message={t("images.empty")} />}
+      {STAGES.map((stage) => (
+        <StageImages key={stage} stage={stage} images={images} />
+      ))}
+      {images.length >= 2 && (
+        <Button
+          variant="link"
+          icon={Columns}
+          label={t("images.compare")}
+          onPress={() => navigation.navigate("ImageComparison", { caseId })}
+        />
+      )}
+    </Section>
+  );
+}

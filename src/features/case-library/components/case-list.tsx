@@ -1,0 +1,53 @@
+import type { ReactElement } from "react";
+import { FlatList, StyleSheet, useWindowDimensions, View, type DimensionValue } from "react-native";
+import { useWindowLayout } from "../../../hooks/use-window-layout";
+import { sizes, spacing } from "../../../theme/tokens";
+import type { CaseSummary } from "../domain/case-summary";
+import { useSwipeToDelete } from "../hooks/use-swipe-to-delete";
+import { CaseRow } from "./case-row";
+
+const MIN_COLUMN_WIDTH = 370;
+const CELL_PADDING = 5;
+
+interface CaseListProps {
+  summaries: readonly CaseSummary[];
+  emptyState: ReactElement | null;
+  onEndReached: () => void;
+}
+
+export function CaseList({ summaries, emptyState, onEndReached }: CaseListProps): ReactElement {
+  const { width } = useWindowDimensions();
+  const { isWide } = useWindowLayout();
+  const SwipeToDelete = useSwipeToDelete();
+  const columnCount = isWide ? Math.floor(Math.min(width, sizes.contentMaxWidth) / MIN_COLUMN_WIDTH) : 1;
+  const cellWidth: DimensionValue = `${100 / columnCount}%`;
+  return (
+    <FlatList
+      // FlatList cannot change `numColumns` while it is mounted.
+      key={columnCount}
+      numColumns={columnCount}
+      data={summaries}
+      renderItem={({ item }) => (
+        <View style={[styles.cell, { width: cellWidth }]}>
+          <CaseRow summary={item} SwipeToDelete={SwipeToDelete} />
+        </View>
+      )}
+      ListEmptyComponent={emptyState}
+      onEndReached={onEndReached}
+      windowSize={5}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    flexGrow: 1,
+    width: "100%",
+    maxWidth: sizes.contentMaxWidth,
+    alignSelf: "center",
+    padding: spacing.gutter - CELL_PADDING,
+  },
+  cell: { padding: CELL_PADDING },
+});

@@ -1,0 +1,69 @@
+import Trash from "lucide-react-native/icons/trash-2";
+import { memo, useState, type ComponentType, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { IconButton } from "../../../components/icon-button";
+import { useAppNavigation } from "../../../navigation/routes";
+import { spacing } from "../../../theme/tokens";
+import { useDeleteCase } from "../../cases/hooks/use-delete-case";
+import type { CaseSummary } from "../domain/case-summary";
+import { CaseCard } from "./case-card";
+import type { SwipeToDeleteProps } from "./swipe-to-delete";
+
+interface CaseRowProps {
+  summary: CaseSummary;
+  /** Undefined until its module has loaded. */
+  SwipeToDelete: ComponentType<SwipeToDeleteProps> | undefined;
+}
+
+/** A finger swipes to delete, a screen reader has an action, and hover or keyboard focus shows a button. */
+export const CaseRow = memo(function CaseRow({ summary, SwipeToDelete }: CaseRowProps): ReactElement {
+  const { t } = useTranslation("cases");
+  const navigation = useAppNavigation();
+  const deleteCase = useDeleteCase(summary);
+  const [isSwiped, setIsSwiped] = useState(false);
+  const [isHovered, setIsHovered] = useState(false);
+  const [isButtonFocused, setIsButtonFocused] = useState(false);
+  const isButtonVisible = (isHovered || isButtonFocused) && !isSwiped;
+
+  function openCase(): void {
+    // A mouse drag ends with a click on the card.
+    if (!isSwiped) navigation.navigate("CaseDetail", { caseId: summary.id });
+  }
+
+  const card = <CaseCard summary={summary} onOpen={openCase} onDelete={deleteCase} />;
+  return (
+    <View
+      onPointerEnter={(event) => setIsHovered(event.nativeEvent.pointerType === "mouse")}
+      onPointerLeave={() => setIsHovered(false)}
+      style={styles.row}
+    >
+      {SwipeToDelete ? (
+        <SwipeToDelete isSwiped={isSwiped} onSwipedChange={setIsSwiped} onDelete={deleteCase}>
+          {card}
+        </SwipeToDelete>
+      ) : (
+        card
+      )}
+      <View
+        onFocus={() => setIsButtonFocused(true)}
+        onBlur={() => setIsButtonFocused(false)}
+        style={[styles.deleteButton, !isButtonVisible && styles.invisible]}
+      >
+        <IconButton
+          icon={Trash}
+          variant="outlined"
+          color="danger"
+          label={t("library.deleteCase")}
+          onPress={deleteCase}
+        />
+      </View>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { flexGrow: 1 },
+  deleteButton: { position: "absolute", top: spacing.xs, right: spacing.xs },
+  invisible: { opacity: 0, pointerEvents: "none" },
+});
