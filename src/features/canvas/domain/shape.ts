@@ -63,7 +63,7 @@ export interface LabelShape {
   color: string;
 }
 
-/** Text that the user placed. It scales with the image. */
+/** Text that the user placed, centered on `position`. It scales with the image. */
 export interface TextShape {
   kind: "text";
   position: Point;

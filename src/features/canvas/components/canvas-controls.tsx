@@ -1,0 +1,153 @@
+import Contrast from "lucide-react-native/icons/contrast";
+import Move from "lucide-react-native/icons/move";
+import PenTool from "lucide-react-native/icons/pen-tool";
+import Scan from "lucide-react-native/icons/scan";
+import { memo, type ReactElement, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { Platform, StyleSheet, View } from "react-native";
+import { AppText } from "../../../components/app-text";
+import { IconButton } from "../../../components/icon-button";
+import type { Size } from "../../../core/geometry/rect";
+import type { NudgeDirection } from "../../../core/services/canvas-services";
+import { spacing } from "../../../theme/tokens";
+import { CORNER_MARGIN, type Corner } from "../domain/corner-layout";
+import { DEFAULT_DISPLAY_SETTINGS } from "../domain/display-settings";
+import { useStylusMode } from "../hooks/use-stylus-mode";
+import { useDisplaySettings } from "../store/display-store";
+import { useStylusStore } from "../store/stylus-store";
+import { DisplayControls } from "./display-controls";
+import { floatingStyles } from "./floating-styles";
+import { NudgePad } from "./nudge-pad";
+
+/** Content that floats over the canvas. Labels stay clear of it. */
+export interface CanvasSlots {
+  /** Further outlined icon buttons, after the canvas's own. */
+  buttons?: ReactNode;
+  topLeft?: ReactNode;
+  /** Beside the buttons. */
+  topRight?: ReactNode;
+  bottomLeft?: ReactNode;
+}
+
+export type OpenControl = "display" | "nudge" | null;
+
+interface CanvasControlsProps extends CanvasSlots {
+  filePath: string;
+  viewportHeight: number;
+  canNudge: boolean;
+  openControl: OpenControl;
+  onOpenControl: (control: OpenControl) => void;
+  onFit: () => void;
+  onNudge: (direction: NudgeDirection) => void;
+  onCornerLayout: (corner: Corner, size: Size) => void;
+}
+
+/** In a lower viewport the buttons form a row. */
+const MIN_COLUMN_HEIGHT = 330;
+const MIN_BLEND_MODE_API_LEVEL = 29;
+
+export const CanvasControls = memo(function CanvasControls(props: CanvasControlsProps): ReactElement {
+  const { filePath, viewportHeight, canNudge, openControl, onOpenControl, onCornerLayout } = props;
+  const { t } = useTranslation("canvas");
+  const stylusMode = useStylusMode();
+  const isHintVisible = useStylusStore((state) => state.isHintVisible);
+  const isAdjusted = useDisplaySettings(filePath) !== DEFAULT_DISPLAY_SETTINGS;
+  const hasBlendModes = Platform.OS !== "android" || Platform.Version >= MIN_BLEND_MODE_API_LEVEL;
+  const isRow = viewportHeight < MIN_COLUMN_HEIGHT;
+
+  function getToggleProps(control: OpenControl): { isOn: boolean; onPress: () => void } {
+    const isOn = openControl === control;
+    return { isOn, onPress: () => onOpenControl(isOn ? null : control) };
+  }
+
+  function renderCorner(corner: Corner, content: ReactNode): ReactElement {
+    return (
+      <View
+        onLayout={({ nativeEvent: { layout } }) =>
+          onCornerLayout(corner, { width: layout.width, height: layout.height })
+        }
+        style={[styles.corner, styles[corner]]}
+      >
+        {content}
+      </View>
+    );
+  }
+
+  return (
+    <>
+      {renderCorner("topLeft", props.topLeft)}
+      {renderCorner(
+        "topRight",
+        <View style={[styles.group, isRow ? styles.underButtons : styles.besideButtons]}>
+          {props.topRight}
+          <View style={[styles.group, isRow && styles.buttonRow]}>
+            <IconButton variant="outlined" icon={Scan} label={t("fitImage")} onPress={props.onFit} />
+            {hasBlendModes && (
+              <IconButton
+                variant="outlined"
+                icon={Contrast}
+                color={isAdjusted ? "primary" : "text"}
+                label={t("display.toggle")}
+                {...getToggleProps("display")}
+              />
+            )}
+            {props.buttons}
+            {stylusMode.isAvailable && (
+              <IconButton
+                variant="outlined"
+                icon={PenTool}
+                label={t("stylus.toggle")}
+                isOn={stylusMode.isOn}
+                onPress={stylusMode.toggleMode}
+              />
+            )}
+            {canNudge && (
+              <IconButton
+                variant="outlined"
+                icon={Move}
+                label={t("nudge.toggle")}
+                {...getToggleProps("nudge")}
+              />
+            )}
+          </View>
+        </View>,
+      )}
+      {renderCorner(
+        "bottomLeft",
+        openControl === "display" ? <DisplayControls filePath={filePath} /> : props.bottomLeft,
+      )}
+      {renderCorner(
+        "bottomRight",
+        canNudge && openControl === "nudge" && <NudgePad onNudge={props.onNudge} />,
+      )}
+      {isHintVisible && stylusMode.isOn && (
+        <View style={[floatingStyles.card, styles.hint]}>
+          <AppText role="alert" variant="caption">
+            {t("stylus.hint")}
+          </AppText>
+        </View>
+      )}
+    </>
+  );
+});
+
+const styles = StyleSheet.create({
+  corner: { position: "absolute", pointerEvents: "box-none" },
+  topLeft: { top: CORNER_MARGIN, left: CORNER_MARGIN },
+  topRight: { top: CORNER_MARGIN, right: CORNER_MARGIN },
+  bottomLeft: { bottom: CORNER_MARGIN, left: CORNER_MARGIN },
+  bottomRight: { bottom: CORNER_MARGIN, right: CORNER_MARGIN },
+  group: { gap: spacing.sm, pointerEvents: "box-none" },
+  besideButtons: { flexDirection: "row", alignItems: "flex-start" },
+  underButtons: { flexDirection: "column-reverse", alignItems: "flex-end" },
+  buttonRow: { flexDirection: "row-reverse" },
+  hint: {
+    position: "absolute",
+    bottom: CORNER_MARGIN,
+    alignSelf: "center",
+    maxWidth: "90%",
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    pointerEvents: "none",
+  },
+});

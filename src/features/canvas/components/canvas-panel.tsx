@@ -1,0 +1,96 @@
+import ChevronDown from "lucide-react-native/icons/chevron-down";
+import ChevronUp from "lucide-react-native/icons/chevron-up";
+import { useState, type ReactElement, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { PanResponder, ScrollView, StyleSheet, View } from "react-native";
+import { AppText } from "../../../components/app-text";
+import { Icon } from "../../../components/icon";
+import { Touchable } from "../../../components/touchable";
+import { palettes, sizes, spacing } from "../../../theme/tokens";
+
+export interface PanelContent {
+  panel: ReactNode;
+  /** Follows `panel`: always in the side panel, and in the bottom panel once the user expands it. */
+  details?: ReactNode;
+  /** Stays visible under the scrolling content. */
+  footer?: ReactNode;
+}
+
+const SWIPE_DISTANCE = 12;
+
+function ExpandControl({
+  isExpanded,
+  onChange,
+}: {
+  isExpanded: boolean;
+  onChange: (isExpanded: boolean) => void;
+}): ReactElement {
+  const { t } = useTranslation("canvas");
+  const [swipeResponder] = useState(() =>
+    PanResponder.create({
+      onMoveShouldSetPanResponderCapture: (_, { dy }) => Math.abs(dy) > SWIPE_DISTANCE,
+      onPanResponderRelease: (_, { dy, vy }) => onChange(dy + vy < 0),
+    }),
+  );
+  return (
+    <View {...swipeResponder.panHandlers}>
+      <Touchable
+        aria-expanded={isExpanded}
+        onPress={() => onChange(!isExpanded)}
+        style={styles.expandControl}
+      >
+        <Icon icon={isExpanded ? ChevronDown : ChevronUp} color="textSecondary" size={sizes.iconSmall} />
+        <AppText variant="captionStrong" color="textSecondary" selectable={false}>
+          {t(isExpanded ? "panel.collapse" : "panel.expand")}
+        </AppText>
+      </Touchable>
+    </View>
+  );
+}
+
+/** One tree serves both placements, so that rotating the device keeps the state of the content. */
+export function CanvasPanel({
+  panel,
+  details,
+  footer,
+  isAtSide,
+}: PanelContent & { isAtSide: boolean }): ReactElement {
+  const [isExpanded, setIsExpanded] = useState(false);
+  const isExpandable = !isAtSide && Boolean(details);
+  if (isExpanded && !details) setIsExpanded(false);
+  return (
+    <View style={isAtSide ? styles.side : [styles.bottom, isExpanded && styles.expanded]}>
+      {isExpandable && <ExpandControl isExpanded={isExpanded} onChange={setIsExpanded} />}
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        alwaysBounceVertical={false}
+        contentContainerStyle={[styles.content, isExpandable && styles.contentUnderControl]}
+      >
+        {panel}
+        {(isAtSide || isExpanded) && details}
+      </ScrollView>
+      {Boolean(footer) && <View style={styles.footer}>{footer}</View>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  side: { width: sizes.sidePanel, maxWidth: "48%", borderLeftWidth: 1, borderColor: palettes.dark.divider },
+  bottom: { maxHeight: "58%", borderTopWidth: 1, borderColor: palettes.dark.divider },
+  expanded: { maxHeight: "72%" },
+  expandControl: {
+    minHeight: sizes.touchTarget,
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "center",
+    gap: spacing.xs,
+  },
+  content: {
+    gap: spacing.md,
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.xs,
+  },
+  contentUnderControl: { paddingTop: 0 },
+  footer: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingVertical: spacing.sm },
+});

@@ -1,0 +1,141 @@
+import { memo, type ComponentType, type ReactElement, type ReactNode } from "react";
+import { Image, StyleSheet, View } from "react-native";
+import type { Point } from "../../../core/geometry/point";
+import { expandRect, getBoundingRect, type Rect } from "../../../core/geometry/rect";
+import { overlayColors } from "../../../theme/tokens";
+import { computeClipFrames } from "../domain/clip-frames";
+import { computeBlendOverlays, type DisplaySettings } from "../domain/display-settings";
+import { getImageRect, type ImageLayer, type ImageSize, type Rotation } from "../domain/scene";
+import {
+  getPixelLength,
+  getRectStyle,
+  getRotateStep,
+  getRotationSteps,
+  transformStyles,
+} from "./transform-styles";
+
+export interface RotationFrameProps {
+  rotations: readonly Rotation[];
+  children: ReactNode;
+}
+
+interface ImageSource extends ImageSize {
+  uri: string;
+  masks?: readonly Rect[];
+}
+
+interface ImageEvents {
+  /** Receives −1 for the base image, and the layer's index for a copy. */
+  onLoad?: (layerIndex: number) => void;
+  onError?: () => void;
+}
+
+interface MaskedImageProps extends ImageSource, ImageEvents {
+  layerIndex: number;
+  testID?: string;
+}
+
+export interface ImageStackProps extends ImageSource, ImageEvents {
+  layers?: readonly ImageLayer[];
+  /** The stack's container must set `isolation`. */
+  displaySettings?: DisplaySettings;
+  RotationFrame?: ComponentType<RotationFrameProps>;
+  testID?: string;
+}
+
+function roundRectOutward({ x, y, width, height }: Rect): Rect {
+  const left = Math.floor(x);
+  const top = Math.floor(y);
+  return { x: left, y: top, width: Math.ceil(x + width) - left, height: Math.ceil(y + height) - top };
+}
+
+const MaskedImage = memo(function MaskedImage(props: MaskedImageProps): ReactElement {
+  const { uri, widthPx, heightPx, masks, layerIndex, onLoad, onError, testID } = props;
+  const pixelLength = getPixelLength();
+  return (
+    <>
+      <Image
+        testID={testID}
+        source={{ uri }}
+        // Android otherwise decodes at the view's size, and at no more than 2048 px.
+        resizeMethod="none"
+        resizeMode="stretch"
+        fadeDuration={0}
+        accessibilityIgnoresInvertColors
+        onLoad={onLoad && (() => onLoad(layerIndex))}
+        onError={onError}
+        style={[transformStyles.positioned, { width: widthPx * pixelLength, height: heightPx * pixelLength }]}
+      />
+      {masks?.map((mask, index) => (
+        <SolidRect key={index} rect={roundRectOutward(mask)} color={overlayColors.canvas} />
+      ))}
+    </>
+  );
+});
+
+function SolidRect({ rect, color }: { rect: Rect; color: string }): ReactElement {
+  const rectStyle = getRectStyle(rect, getPixelLength());
+  return <View style={[transformStyles.positioned, rectStyle, { backgroundColor: color }]} />;
+}
+
+function StaticRotationFrame({ rotations, children }: RotationFrameProps): ReactElement {
+  const transform = getRotationSteps(rotations, 1, getPixelLength());
+  return <View style={[transformStyles.frame, { transform }]}>{children}</View>;
+}
+
+/** Clips `children` with views, because an SVG image is downsampled on Android. */
+function PolygonClip({ polygon, children }: { polygon: readonly Point[]; children: ReactNode }): ReactNode {
+  const pixelLength = getPixelLength();
+  return computeClipFrames(polygon).reduce((content, { angleDeg, rect }) => {
+    const x = rect.x * pixelLength;
+    const y = rect.y * pixelLength;
+    const size = { width: rect.width * pixelLength, height: rect.height * pixelLength };
+    const transform = [getRotateStep(angleDeg), { translateX: x }, { translateY: y }];
+    const inverseTransform = [{ translateX: -x }, { translateY: -y }, getRotateStep(-angleDeg)];
+    return (
+      <View style={[transformStyles.frame, styles.clip, size, { transform }]}>
+        <View style={[transformStyles.frame, { transform: inverseTransform }]}>{content}</View>
+      </View>
+    );
+  }, children);
+}
+
+/** The image at full resolution with its masks, layers and display settings, in the image's layout. */
+export const ImageStack = memo(function ImageStack({
+  layers,
+  displaySettings,
+  RotationFrame = StaticRotationFrame,
+  testID,
+  ...imageProps
+}: ImageStackProps): ReactElement {
+  const imageStyle = getRectStyle(getImageRect(imageProps), getPixelLength());
+  const blendOverlays = displaySettings ? computeBlendOverlays(displaySettings) : [];
+  return (
+    <>
+      <MaskedImage {...imageProps} layerIndex={-1} testID={testID} />
+      {layers?.map((layer, index) => (
+        <RotationFrame key={index} rotations={layer.rotations ?? []}>
+          <PolygonClip polygon={layer.polygon}>
+            {layer.kind === "segment" ? (
+              <MaskedImage {...imageProps} layerIndex={index} />
+            ) : (
+              <SolidRect rect={expandRect(getBoundingRect(layer.polygon), 1)} color={layer.color} />
+            )}
+          </PolygonClip>
+        </RotationFrame>
+      ))}
+      {blendOverlays.map(({ mode, gray }) => (
+        <View
+          key={mode}
+          style={[
+            transformStyles.positioned,
+            imageStyle,
+            { mixBlendMode: mode, backgroundColor: `hsl(0, 0%, ${(gray * 100).toFixed(1)}%)` },
+          ]}
+        />
+      ))}
+    </>
+  );
+});
+
+const styles = StyleSheet.create({ clip: { overflow: "hidden" } });

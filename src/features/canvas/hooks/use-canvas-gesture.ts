@@ -1,0 +1,96 @@
+import { useLayoutEffect, useMemo } from "react";
+import { PointerType, usePanGesture, type GestureTouchEvent } from "react-native-gesture-handler";
+import { useSharedValue } from "react-native-reanimated";
+import { scheduleOnRN } from "react-native-worklets";
+import {
+  reducePointerInput,
+  type CanvasEvent,
+  type Pointer,
+  type PointerContext,
+  type PointerInput,
+  type PointerKind,
+  type PointerState,
+} from "../domain/pointer-machine";
+import { recordStylusContact } from "../store/stylus-store";
+import type { Viewport } from "../store/viewport";
+
+export type GestureOptions = Omit<PointerContext, "transform">;
+
+const HOLD_DELAY_MS = 350;
+
+function getPointerKind({ pointerType }: GestureTouchEvent): PointerKind {
+  "worklet";
+  if (pointerType === PointerType.STYLUS) return "stylus";
+  return pointerType === PointerType.MOUSE ? "mouse" : "finger";
+}
+
+function listPointers({ allTouches }: GestureTouchEvent): Pointer[] {
+  "worklet";
+  return allTouches.map(({ id, x, y }) => ({ id, x, y }));
+}
+
+/**
+ * Feeds the touches of one pan recognizer to the pointer machine on the UI thread.
+ * `onEvent` runs on the React thread and must keep its identity.
+ */
+export function useCanvasGesture(
+  { liveTransform, isTouched }: Viewport,
+  options: GestureOptions,
+  onEvent: (event: CanvasEvent) => void,
+): ReturnType<typeof usePanGesture> {
+  const sharedOptions = useSharedValue(options);
+  const pointerState = useSharedValue<PointerState>({ mode: "idle" });
+  const sequenceCount = useSharedValue(0);
+
+  useLayoutEffect(() => sharedOptions.set(options), [sharedOptions, options]);
+
+  const config = useMemo(() => {
+    function dispatchInput(input: PointerInput): void {
+      "worklet";
+      const context = { ...sharedOptions.get(), transform: liveTransform.get() };
+      const { state, event, transform } = reducePointerInput(pointerState.get(), input, context);
+      pointerState.set(state);
+      isTouched.set(state.mode !== "idle");
+      if (transform) liveTransform.set(transform);
+      if (event) scheduleOnRN(onEvent, event);
+    }
+
+    function startSequence(event: GestureTouchEvent): void {
+      "worklet";
+      // The platforms report a reliable pointer type only for the first contact.
+      const pointerKind = getPointerKind(event);
+      if (pointerKind === "stylus") scheduleOnRN(recordStylusContact);
+      dispatchInput({ kind: "start", pointers: listPointers(event), pointerKind });
+
+      const sequenceNumber = sequenceCount.get() + 1;
+      sequenceCount.set(sequenceNumber);
+      setTimeout(() => {
+        if (sequenceCount.get() === sequenceNumber) dispatchInput({ kind: "hold" });
+      }, HOLD_DELAY_MS);
+    }
+
+    return {
+      onTouchesDown: (event: GestureTouchEvent) => {
+        "worklet";
+        if (event.allTouches.length === event.changedTouches.length) startSequence(event);
+        else dispatchInput({ kind: "update", pointers: listPointers(event) });
+      },
+      onTouchesMove: (event: GestureTouchEvent) => {
+        "worklet";
+        dispatchInput({ kind: "update", pointers: listPointers(event) });
+      },
+      onTouchesUp: (event: GestureTouchEvent) => {
+        "worklet";
+        const releasedIds = event.changedTouches.map(({ id }) => id);
+        const pointers = listPointers(event).filter(({ id }) => !releasedIds.includes(id));
+        dispatchInput({ kind: "update", pointers });
+      },
+      onTouchesCancel: () => {
+        "worklet";
+        dispatchInput({ kind: "cancel" });
+      },
+    };
+  }, [sharedOptions, pointerState, sequenceCount, liveTransform, isTouched, onEvent]);
+
+  return usePanGesture(config);
+}

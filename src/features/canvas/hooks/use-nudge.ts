@@ -1,0 +1,42 @@
+import { addVectors, type Point } from "../../../core/geometry/point";
+import type { KeyCommandHandler, NudgeDirection } from "../../../core/services/canvas-services";
+import type { Handle, ImageSize } from "../domain/scene";
+import { clampToImage } from "../domain/view-transform";
+import type { CanvasHandlers } from "./use-canvas-events";
+import { useKeyCommands } from "./use-key-commands";
+import { useStableCallback } from "./use-stable-callback";
+
+interface Nudge {
+  nudgeHandle: (direction: NudgeDirection) => void;
+  handleArrowKey: KeyCommandHandler;
+}
+
+const OFFSETS_PX: Record<NudgeDirection, Point> = {
+  left: { x: -1, y: 0 },
+  up: { x: 0, y: -1 },
+  down: { x: 0, y: 1 },
+  right: { x: 1, y: 0 },
+};
+
+/** Moves `handle` by one image pixel. Both functions keep their identity. */
+export function useNudge(
+  handle: Handle | undefined,
+  image: ImageSize,
+  onDragHandle: CanvasHandlers["onDragHandle"],
+): Nudge {
+  const nudgeHandle = useStableCallback((direction: NudgeDirection) => {
+    if (!handle) return;
+    onDragHandle?.(
+      handle.key,
+      clampToImage(addVectors(handle.position, OFFSETS_PX[direction]), image),
+      "end",
+    );
+  });
+  const arrowActions = {
+    left: () => nudgeHandle("left"),
+    up: () => nudgeHandle("up"),
+    down: () => nudgeHandle("down"),
+    right: () => nudgeHandle("right"),
+  };
+  return { nudgeHandle, handleArrowKey: useKeyCommands(handle ? arrowActions : {}) };
+}

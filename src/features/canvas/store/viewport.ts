@@ -1,0 +1,136 @@
+import { Easing, makeMutable, ReduceMotion, withTiming, type SharedValue } from "react-native-reanimated";
+import { createStore, type StoreApi } from "zustand";
+import type { Point } from "../../../core/geometry/point";
+import type { Rect } from "../../../core/geometry/rect";
+import { durationsMs } from "../../../theme/tokens";
+import { getImageRect } from "../domain/scene";
+import {
+  centerRegion,
+  clampScale,
+  computeFitScale,
+  convertToImage,
+  moveView,
+  type ViewBounds,
+  type ViewTransform,
+} from "../domain/view-transform";
+
+export interface SettledView {
+  bounds: ViewBounds;
+  transform: ViewTransform;
+}
+
+/** The pan and zoom of a canvas. Two canvases of equal size that show equally large images can share one. */
+export interface Viewport {
+  fitImage: () => void;
+  /** `region` is in image pixels. A call before the first layout sets the initial view. */
+  focusRegion: (region: Rect) => void;
+  /** Keeps the zoom. `point` is in image pixels. */
+  centerPoint: (point: Point) => void;
+  /** `screenPosition` is in viewport points. */
+  zoomAt: (screenPosition: Point, zoomFactor: number) => void;
+  /** Changes on every frame of a gesture or an animation, without a React render. */
+  liveTransform: SharedValue<ViewTransform>;
+  isTouched: SharedValue<boolean>;
+  /** The view for which shapes are projected; null before the first layout. */
+  settledView: StoreApi<SettledView | null>;
+  setBounds: (bounds: ViewBounds) => void;
+  /** Records the transform at which the user's pan or zoom ended. */
+  endNavigation: (transform: ViewTransform) => void;
+}
+
+/** What the view is asked to show. It is applied again when the viewport's size changes. */
+type ViewTarget = (bounds: ViewBounds) => ViewTransform;
+
+const ANIMATION = {
+  duration: durationsMs.long,
+  easing: Easing.out(Easing.cubic),
+  reduceMotion: ReduceMotion.System,
+};
+const WHEEL_SETTLE_DELAY_MS = 90;
+
+function fitRegion(region: Rect, bounds: ViewBounds): ViewTransform {
+  return centerRegion(region, clampScale(computeFitScale(region, bounds.viewport), bounds), bounds.viewport);
+}
+
+function fitWholeImage(bounds: ViewBounds): ViewTransform {
+  return fitRegion(getImageRect(bounds.image), bounds);
+}
+
+function createPointTarget({ x, y }: Point, scale: number): ViewTarget {
+  return ({ viewport }) => centerRegion({ x, y, width: 0, height: 0 }, scale, viewport);
+}
+
+/** Keeps the image still when only the height changes, and keeps its center otherwise. */
+function resizeView({ bounds, transform }: SettledView, nextBounds: ViewBounds): ViewTransform {
+  const { width, height } = bounds.viewport;
+  if (width === nextBounds.viewport.width) return transform;
+  const center = convertToImage({ x: width / 2, y: height / 2 }, transform);
+  return createPointTarget(center, transform.scale)(nextBounds);
+}
+
+export function createViewport(): Viewport {
+  const liveTransform = makeMutable<ViewTransform>({ scale: 1, x: 0, y: 0 });
+  const isTouched = makeMutable(false);
+  const settledView = createStore<SettledView | null>(() => null);
+  let target: ViewTarget | null = fitWholeImage;
+  let wheelTransform: ViewTransform | null = null;
+  let wheelTimeoutId: ReturnType<typeof setTimeout> | undefined;
+
+  function settleView(view: SettledView): void {
+    clearTimeout(wheelTimeoutId);
+    wheelTransform = null;
+    settledView.setState(view, true);
+  }
+
+  function showView(view: SettledView, isAnimated: boolean): void {
+    liveTransform.set(isAnimated ? withTiming(view.transform, ANIMATION) : view.transform);
+    settleView(view);
+  }
+
+  function setTarget(nextTarget: ViewTarget): void {
+    target = nextTarget;
+    const bounds = settledView.getState()?.bounds;
+    if (bounds) showView({ bounds, transform: nextTarget(bounds) }, true);
+  }
+
+  function endNavigation(transform: ViewTransform): void {
+    target = null;
+    const bounds = settledView.getState()?.bounds;
+    if (bounds) settleView({ bounds, transform });
+  }
+
+  function setBounds(bounds: ViewBounds): void {
+    const view = settledView.getState();
+    if (view && isTouched.get()) settleView({ bounds, transform: view.transform });
+    else if (target) showView({ bounds, transform: target(bounds) }, view !== null);
+    else if (view) showView({ bounds, transform: resizeView(view, bounds) }, false);
+  }
+
+  function centerPoint(point: Point): void {
+    const view = settledView.getState();
+    if (view) setTarget(createPointTarget(point, view.transform.scale));
+  }
+
+  function zoomAt(screenPosition: Point, zoomFactor: number): void {
+    const view = settledView.getState();
+    if (!view) return;
+    const previous = wheelTransform ?? view.transform;
+    const transform = moveView(previous, screenPosition, screenPosition, zoomFactor, view.bounds);
+    wheelTransform = transform;
+    liveTransform.set(transform);
+    clearTimeout(wheelTimeoutId);
+    wheelTimeoutId = setTimeout(() => endNavigation(transform), WHEEL_SETTLE_DELAY_MS);
+  }
+
+  return {
+    fitImage: () => setTarget(fitWholeImage),
+    focusRegion: (region) => setTarget((bounds) => fitRegion(region, bounds)),
+    centerPoint,
+    zoomAt,
+    liveTransform,
+    isTouched,
+    settledView,
+    setBounds,
+    endNavigation,
+  };
+}
