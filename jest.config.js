@@ -1,4 +1,5 @@
 const NATIVE_ADAPTER_DIRECTORY = "<rootDir>/src/platform/native/";
+const COMPILED_PACKAGES = "node_modules/(?!(@[^/]+/)?[^/]*react-native|@react-navigation|image-dimensions)";
 const ROOTS = ["<rootDir>/src", "<rootDir>/dev", "<rootDir>/scripts"];
 
 /** Screens, components and native adapters run once as each platform. */
@@ -12,7 +13,7 @@ function createPlatformProject(platform) {
     testMatch: ["**/*.test.tsx", `${NATIVE_ADAPTER_DIRECTORY}**/*.test.ts`],
     setupFilesAfterEnv: ["<rootDir>/dev/testing/set-up-screen-tests.js"],
     transform: { "\\.mjs$": "babel-jest" },
-    transformIgnorePatterns: ["node_modules/(?!(@[^/]+/)?[^/]*react-native|@react-navigation)"],
+    transformIgnorePatterns: [COMPILED_PACKAGES],
   };
 }
 
@@ -23,6 +24,7 @@ module.exports = {
       displayName: "unit",
       roots: ROOTS,
       testMatch: ["**/*.test.ts"],
+      transformIgnorePatterns: [COMPILED_PACKAGES],
       testPathIgnorePatterns: [NATIVE_ADAPTER_DIRECTORY],
     },
     createPlatformProject("ios"),

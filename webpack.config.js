@@ -1,10 +1,11 @@
 const path = require("node:path");
 const CopyPlugin = require("copy-webpack-plugin");
 const { DefinePlugin } = require("webpack");
+const { GenerateSW } = require("workbox-webpack-plugin");
 
 // These libraries publish JSX or worklets that still need Babel.
 const UNCOMPILED_LIBRARIES =
-  /node_modules[\\/]react-native-(gesture-handler|reanimated|worklets|toast-message|view-shot)[\\/]/;
+  /node_modules[\\/]react-native-(gesture-handler|reanimated|worklets|toast-message)[\\/]/;
 
 const babelLoader = {
   loader: "babel-loader",
@@ -15,6 +16,14 @@ const babelLoader = {
       ["react-native-worklets/plugin", { omitNativeOnlyData: true, substituteWebPlatformChecks: true }],
     ],
   },
+};
+
+// Without `skipWaiting`, an update takes over only after the last window has closed, so it interrupts no work.
+const SERVICE_WORKER_OPTIONS = {
+  clientsClaim: true,
+  navigateFallback: "/index.html",
+  inlineWorkboxRuntime: true,
+  maximumFileSizeToCacheInBytes: 16 * 1024 * 1024,
 };
 
 /** `entry` is the directory of the entry point: "desktop" or "dev". */
@@ -44,6 +53,7 @@ module.exports = ({ entry }, { mode }) => ({
   plugins: [
     new DefinePlugin({ __DEV__: mode === "development", "process.env.JEST_WORKER_ID": "undefined" }),
     new CopyPlugin({ patterns: ["desktop/public", { from: "assets", to: "assets" }] }),
+    entry === "desktop" && new GenerateSW(SERVICE_WORKER_OPTIONS),
   ],
   performance: false,
   watchOptions: { ignored: /node_modules/ },

@@ -1,3 +1,4 @@
+import "../desktop/configure-zod";
 import { mountApp } from "../desktop/mount-app";
 import { createDesktopServices } from "../src/platform/desktop/create-desktop-services";
 import { createDevControls, storeSeed } from "./dev-controls";

@@ -6,7 +6,7 @@ import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-c
 import { ToastOutlet } from "./components/toast";
 import { PreferencesProvider } from "./core/preferences/preferences-provider";
 import type { AppServices } from "./core/services/app-services";
-import { ServicesContext } from "./core/services/services-context";
+import { ServicesContext, useServices } from "./core/services/services-context";
 import { StorageContext } from "./core/storage/storage-context";
 import { RecoveryScreen } from "./features/recovery/screens/recovery-screen";
 import { AppNavigator } from "./navigation/app-navigator";
@@ -14,11 +14,13 @@ import { startApp, type StartupResult } from "./start-app";
 import { palettes } from "./theme/tokens";
 
 function StartedApp({ startup }: { startup: StartupResult & { ok: true } }): ReactElement {
+  const { DialogHost } = useServices();
   return (
     <StorageContext value={startup.storage}>
       <QueryClientProvider client={startup.queryClient}>
         <PreferencesProvider initialPreferences={startup.preferences}>
           <AppNavigator />
+          <DialogHost />
           <ToastOutlet />
         </PreferencesProvider>
       </QueryClientProvider>

@@ -27,6 +27,9 @@ export function useDraftAutosave({ id, caseId, imageId }: DraftScope, content: o
           : upsertDraft(database, { id, caseId, imageId }, content);
       write.catch(() => undefined);
     }
+    // Without delay: the screen may close next, and would leave the outdated draft behind.
+    if (content === null) return writeDraft();
+
     const timeoutId = setTimeout(writeDraft, AUTOSAVE_DELAY_MS);
     // Timers stop in the background.
     const subscription = AppState.addEventListener("change", writeDraft);
