@@ -18,3 +18,4 @@ export const annotationSchema = z.object({
 
 export type Annotation = z.infer<typeof annotationSchema>;
 export type AnnotationKind = Annotation["kind"];
+export type AnnotationContent = Omit<Annotation, "id" | "imageId" | "createdAt">;

@@ -75,3 +75,13 @@ export function listSegments(points: readonly Point[]): Segment[] {
 export function listPolygonEdges(polygon: readonly Point[]): Segment[] {
   return listSegments([...polygon, ...polygon.slice(0, 1)]);
 }
+
+/** Returns the corners clockwise from the top left. */
+export function listRectCorners({ x, y, width, height }: Rect): Point[] {
+  return [
+    { x, y },
+    { x: x + width, y },
+    { x: x + width, y: y + height },
+    { x, y: y + height },
+  ];
+}
