@@ -72,3 +72,8 @@ export function getSpanningSegment(line: Line, points: readonly Point[]): Line {
     getPointOnLine(line, Math.max(...fractions)),
   );
 }
+
+/** Returns the distance between the two points that define `line`. */
+export function computeLineLength(line: Line): number {
+  return computeLength(getLineVector(line));
+}

@@ -1,0 +1,77 @@
+import { memo, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { joinDetails } from "../../../core/i18n/join-details";
+import { AppText } from "../../../components/app-text";
+import { createStylesHook } from "../../../theme/surface";
+import { radii, spacing, typography } from "../../../theme/tokens";
+import type { FormattedValue } from "../domain/format-value";
+import { ValueQuantity } from "./value-quantity";
+
+/** The number of values that fit in one row on a phone. */
+const MAX_TILE_COUNT = 4;
+
+interface ValueTileProps extends Pick<FormattedValue, "name" | "number" | "unitSuffix" | "isOutOfRange"> {
+  caption: string;
+  accessibleName: string;
+}
+
+// Primitive props, so that a drag renders only the tiles whose text changes.
+const ValueTile = memo(function ValueTile({
+  name,
+  caption,
+  accessibleName,
+  ...quantity
+}: ValueTileProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <View accessible role="group" aria-label={accessibleName} style={styles.tile}>
+      <AppText variant="captionStrong" color="textSecondary">
+        {name}
+      </AppText>
+      <ValueQuantity {...quantity} />
+      <AppText variant="small" color="textSecondary" style={styles.caption}>
+        {caption}
+      </AppText>
+    </View>
+  );
+});
+
+/** The leading values of a measurement, side by side. */
+export function ValueTiles({ values }: { values: readonly FormattedValue[] }): ReactElement {
+  const { t } = useTranslation("measurement");
+  const styles = useStyles();
+  const tileValues = values.slice(0, MAX_TILE_COUNT);
+  const getCaption = (value: FormattedValue): string => {
+    const remarks = [value.direction, value.isUncalibrated ? t("uncalibrated") : value.statusText];
+    return tileValues.length > 1 ? remarks.filter(Boolean).join("\n") : joinDetails(remarks);
+  };
+  return (
+    <View style={styles.row}>
+      {tileValues.map((value) => (
+        <ValueTile
+          key={value.key}
+          name={value.name}
+          number={value.number}
+          unitSuffix={value.unitSuffix}
+          isOutOfRange={value.isOutOfRange}
+          caption={getCaption(value)}
+          accessibleName={[value.name, value.text, value.statusText].filter(Boolean).join(", ")}
+        />
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((palette) => ({
+  row: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
+  tile: {
+    flexGrow: 1,
+    padding: spacing.sm,
+    backgroundColor: palette.card,
+    borderWidth: 1,
+    borderColor: palette.border,
+    borderRadius: radii.button,
+  },
+  caption: { minHeight: typography.small.lineHeight },
+}));
