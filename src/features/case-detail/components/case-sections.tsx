@@ -6,6 +6,7 @@ import type { CaseContents } from "../../report/domain/case-contents";
 import { CaseHeading } from "./case-heading";
 import { ExportSection } from "./export-section";
 import { FindingsSection } from "./findings-section";
+import { FollowUpsSection } from "./follow-ups-section";
 import { ImagesSection } from "./images-section";
 import { NotesSection } from "./notes-section";
 
@@ -27,6 +28,7 @@ export const CaseSections = memo(function CaseSections({
         </View>
         <View style={columnStyle}>
           <FindingsSection contents={contents} />
+          <FollowUpsSection contents={contents} />
           <NotesSection caseRecord={caseRecord} />
           <ExportSection caseId={caseRecord.id} />
         </View>

@@ -1,5 +1,6 @@
 import type { SqlExecutor } from "../../../core/database/sql";
-import { selectRecords, upsertRecord, type Table } from "../../../core/database/table";
+import { deleteRecord, selectRecords, upsertRecord, type Table } from "../../../core/database/table";
+import { RecordNotFoundError } from "../../../core/errors";
 import { followUpSchema, type FollowUp } from "../domain/follow-up";
 
 const followUpTable: Table<Omit<FollowUp, "imageIds">> = {
@@ -32,4 +33,18 @@ export async function upsertFollowUp(transaction: SqlExecutor, followUp: FollowU
       [followUp.id, imageId, position],
     );
   }
+}
+
+export async function getFollowUp(
+  executor: SqlExecutor,
+  caseId: string,
+  followUpId: string,
+): Promise<FollowUp> {
+  const followUp = (await listCaseFollowUps(executor, caseId)).find(({ id }) => id === followUpId);
+  if (followUp === undefined) throw new RecordNotFoundError(followUpTable.name, followUpId);
+  return followUp;
+}
+
+export function deleteFollowUpRow(executor: SqlExecutor, followUpId: string): Promise<void> {
+  return deleteRecord(executor, followUpTable, followUpId);
 }

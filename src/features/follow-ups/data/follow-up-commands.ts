@@ -1,0 +1,36 @@
+import { createUuid } from "../../../core/database/create-uuid";
+import { deleteDraft, type DraftScope } from "../../../core/drafts/draft-repository";
+import type { AppStorage } from "../../../core/storage/app-storage";
+import { runProgressTransaction } from "../../cases/data/case-commands";
+import { listCaseImages } from "../../images/data/image-repository";
+import type { FollowUp } from "../domain/follow-up";
+import type { FollowUpDetails } from "../domain/follow-up-form";
+import { deleteFollowUpRow, upsertFollowUp } from "./follow-up-repository";
+
+/** `followUpId` is undefined for a new follow-up. */
+interface FollowUpKey {
+  caseId: string;
+  followUpId?: string;
+}
+
+export function getFollowUpDraftScope({ caseId, followUpId = "new" }: FollowUpKey): DraftScope {
+  return { id: `followUp:${caseId}:${followUpId}`, caseId, imageId: null };
+}
+
+/** The same commit deletes the draft, so a restart cannot offer a duplicate. */
+export function saveFollowUp(storage: AppStorage, key: FollowUpKey, details: FollowUpDetails): Promise<void> {
+  const { caseId, followUpId } = key;
+  return runProgressTransaction(storage, caseId, async (transaction) => {
+    // A restored draft can name an image that has since been deleted.
+    const images = await listCaseImages(transaction, caseId);
+    const imageIds = details.imageIds.filter((imageId) => images.some((image) => image.id === imageId));
+    const id = followUpId ?? (await createUuid(transaction));
+    await upsertFollowUp(transaction, { ...details, id, caseId, imageIds });
+    await deleteDraft(transaction, getFollowUpDraftScope(key).id);
+  });
+}
+
+/** The follow-up's images stay in the case. */
+export function deleteFollowUp(storage: AppStorage, { id, caseId }: FollowUp): Promise<void> {
+  return runProgressTransaction(storage, caseId, (transaction) => deleteFollowUpRow(transaction, id));
+}
