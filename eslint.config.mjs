@@ -13,9 +13,10 @@ const FEATURE_LAYERS = [
   ["images"],
   ["measurement", "annotation", "follow-ups"],
   ["osteotomy"],
-  ["calibration", "comparison", "sample-case"],
+  ["calibration", "comparison"],
   ["report"],
   ["archive"],
+  ["sample-case"],
   ["workspace", "export", "case-detail", "case-library", "settings", "recovery"],
 ];
 
