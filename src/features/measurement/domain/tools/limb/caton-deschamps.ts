@@ -5,7 +5,7 @@ import { defineValue, type ToolDefinition } from "../../tool-definition";
 const value = defineValue({
   key: "catonDeschamps",
   unit: "ratio",
-  reference: { range: { min: 0.6, max: 1.2 }, gauge: { min: 0.4, max: 1.6, step: 0.2 } },
+  reference: { range: { min: 0.8, max: 1.2 }, gauge: { min: 0.4, max: 1.6, step: 0.2 } },
   landmarks: ["articularSuperior", "articularInferior", "plateauAnterior"],
   evaluate: ({ articularSuperior, articularInferior, plateauAnterior }) =>
     constructLengthRatio(

@@ -9,7 +9,7 @@ const value = defineValue({
   key: "t1PelvicAngle",
   unit: "deg",
   directions: { negative: "posterior", positive: "anterior" },
-  reference: { range: { max: 14, isMaxExclusive: true }, gauge: { min: -10, max: 50, step: 10 } },
+  reference: { range: { max: 20 }, gauge: { min: -10, max: 50, step: 10 } },
   landmarks: ["t1Center", ...PELVIC_LANDMARKS],
   evaluate: (points, orientation) => {
     const { pelvicAxis, anteriorSign, shapes } = resolvePelvis(points, orientation);

@@ -10,7 +10,7 @@ const value = defineValue({
   key: "lateralCenterEdgeAngle",
   unit: "deg",
   directions: { negative: "reversed" },
-  reference: { range: { min: 25, max: 40 }, gauge: { min: 0, max: 60, step: 10 } },
+  reference: { range: { min: 25, max: 39 }, gauge: { min: 0, max: 60, step: 10 } },
   landmarks: ["contralateralHeadCenter", "femoralHeadCenter", "acetabularEdge"],
   // The perpendicular of the line through both heads is the pelvis's vertical, whatever its obliquity.
   evaluate: ({ contralateralHeadCenter, femoralHeadCenter, acetabularEdge }) =>

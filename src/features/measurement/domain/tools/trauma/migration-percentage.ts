@@ -14,7 +14,7 @@ import { acetabularIndex, HILGENREINER_LINE } from "./acetabular-index";
 const value = defineValue({
   key: "migrationPercentage",
   unit: "pct",
-  reference: { range: { max: 33, isMaxExclusive: true }, minAge: 0, gauge: { min: 0, max: 100, step: 20 } },
+  reference: { range: { max: 30 }, minAge: 0, gauge: { min: 0, max: 100, step: 20 } },
   landmarks: ["contralateralTriradiate", "triradiate", "acetabularEdge", "headMedial", "headLateral"],
   evaluate: ({ contralateralTriradiate, triradiate, acetabularEdge, headMedial, headLateral }) => {
     // Positions along Hilgenreiner's line grow laterally. Perkins' line crosses it at the acetabular edge.
