@@ -3,6 +3,7 @@ import { idSchema, instantSchema } from "../../../core/field-schemas";
 import { pointSchema } from "../../../core/geometry/point";
 
 export const PROCEDURES = ["HTO_open", "HTO_close", "DFO_open", "DFO_close"] as const;
+export const WHAT_IF_MODES = ["angle", "wedge"] as const;
 
 const cutSchema = z.object({
   procedure: z.enum(PROCEDURES),
@@ -26,7 +27,12 @@ export const osteotomyPlanSchema = cutSchema.extend({
   postLDFA: z.number(),
   /** The DFO of a double-level plan, whose own cut is then the HTO. */
   femoralLevel: cutSchema.extend({ targetLdfa: z.number() }).nullable(),
-  options: z.object({}),
+  options: z.object({
+    /** The width of the simulated segment, in plateau widths. */
+    segmentWidthRatio: z.number().positive().optional(),
+    /** The user entered the correction itself. `targetValue` is then the HKA that results from it. */
+    whatIfMode: z.enum(WHAT_IF_MODES).optional(),
+  }),
   createdAt: instantSchema,
 });
 

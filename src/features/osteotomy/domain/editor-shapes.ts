@@ -1,0 +1,65 @@
+import type { Rect } from "../../../core/geometry/rect";
+import { overlayColors } from "../../../theme/tokens";
+import type { Shape } from "../../canvas/domain/shape";
+import type { Cut } from "./cut";
+import { getValgusSign } from "./limb";
+import { findDraftCut, getDraftProcedure, listBones, type PlanDraft } from "./plan-draft";
+import { findNextStep, listCutSteps } from "./plan-handles";
+import type { MeasuredLimb } from "./plan-osteotomy";
+import { buildLimbShapes, getKneeRegion } from "./plan-shapes";
+import type { Bone, Cortex } from "./procedure";
+import { solveWeightBearingLine } from "./solve-rotation";
+import { computeZoneRadius, getUsualCortex, getUsualCut } from "./usual-zones";
+
+const ZONE_FILL_OPACITIES = { next: 0.4, other: 0.12 };
+
+/** Returns the change of HKA that the target needs, positive toward valgus, before any hinge is known. */
+function estimateHkaChange(
+  { targetMode, targetValue }: PlanDraft,
+  { limb, alignment }: MeasuredLimb,
+): number {
+  if (targetMode === "hka") return targetValue - alignment.hka;
+  if (targetMode !== "pct") return -alignment.hka;
+  return getValgusSign(limb) * (solveWeightBearingLine(limb, "tibia", limb.kneeCenter, targetValue) ?? 0);
+}
+
+/** Returns the cortex on which the cut in `bone` must enter for its procedure to reach the target. */
+export function getExpectedCortex(draft: PlanDraft, source: MeasuredLimb, bone: Bone): Cortex {
+  const femoralChange = draft.level === "both" ? source.alignment.ldfa - draft.targetLdfa : 0;
+  const isFirstOfTwo = draft.level === "both" && bone === "femur";
+  const hkaChange = isFirstOfTwo ? femoralChange : estimateHkaChange(draft, source) - femoralChange;
+  return getUsualCortex(getDraftProcedure(draft, bone), hkaChange >= 0);
+}
+
+function getExpectedCut(draft: PlanDraft, source: MeasuredLimb, bone: Bone): Cut {
+  return getUsualCut(source.limb, getDraftProcedure(draft, bone), getExpectedCortex(draft, source, bone));
+}
+
+/** Returns the region that holds the joint line and the usual zones of each bone that `draft` cuts. */
+export function getEditorRegion(draft: PlanDraft, source: MeasuredLimb): Rect {
+  const cuts = listBones(draft.level).map((bone) => getExpectedCut(draft, source, bone));
+  return getKneeRegion(
+    source.limb,
+    cuts.flatMap((cut) => [cut.hinge, cut.cutEnd]),
+  );
+}
+
+/** What the canvas shows while `draft` has no solution: the limb, the usual zones and the cuts so far. */
+export function buildGuideShapes(draft: PlanDraft, source: MeasuredLimb): Shape[] {
+  const color = overlayColors.cut;
+  const nextKey = findNextStep(draft)?.pointKey;
+  const zones = listCutSteps(draft).map(({ bone, landmark, pointKey }): Shape => ({
+    kind: "circle",
+    center: getExpectedCut(draft, source, bone)[landmark],
+    radius: computeZoneRadius(source.limb),
+    fillOpacity: pointKey === nextKey ? ZONE_FILL_OPACITIES.next : ZONE_FILL_OPACITIES.other,
+    isDashed: pointKey !== nextKey,
+    width: 1,
+    color,
+  }));
+  const cutLines = listBones(draft.level).flatMap((bone): Shape[] => {
+    const cut = findDraftCut(draft, bone);
+    return cut ? [{ kind: "line", start: cut.hinge, end: cut.cutEnd, color }] : [];
+  });
+  return [...buildLimbShapes(source.limb), ...zones, ...cutLines];
+}

@@ -1,0 +1,79 @@
+import {
+  addVectors,
+  getPerpendicular,
+  getVector,
+  getMidpoint,
+  normalizeVector,
+  scaleVector,
+  type Point,
+} from "../../../core/geometry/point";
+import type { Cut } from "./cut";
+import { computePlateauWidth, getValgusSign, type Limb } from "./limb";
+import type { Procedure } from "./osteotomy-plan";
+import { getBone, getWedgeType, type Cortex } from "./procedure";
+
+/** Offsets are given for a plateau of this width and scale with the limb's own, so they need no calibration. */
+const REFERENCE_PLATEAU_WIDTH_MM = 75;
+const ZONE_RADIUS_MM = 7;
+
+/** From the middle of the bone's joint line: toward the base of the wedge, and away from the joint. */
+interface JointOffset {
+  transverseMm: number;
+  longitudinalMm: number;
+}
+
+const DFO_OFFSETS = {
+  hinge: { transverseMm: -29, longitudinalMm: 42 },
+  cutEnd: { transverseMm: 24, longitudinalMm: 62 },
+};
+
+const USUAL_OFFSETS: Record<Procedure, { hinge: JointOffset; cutEnd: JointOffset }> = {
+  HTO_open: {
+    hinge: { transverseMm: -29, longitudinalMm: 15 },
+    cutEnd: { transverseMm: 27, longitudinalMm: 38 },
+  },
+  HTO_close: {
+    hinge: { transverseMm: -29, longitudinalMm: 18 },
+    cutEnd: { transverseMm: 30, longitudinalMm: 25 },
+  },
+  DFO_open: DFO_OFFSETS,
+  DFO_close: DFO_OFFSETS,
+};
+
+function getReferenceScale(limb: Limb): number {
+  return computePlateauWidth(limb) / REFERENCE_PLATEAU_WIDTH_MM;
+}
+
+/** Returns the radius of a shaded zone in image pixels. */
+export function computeZoneRadius(limb: Limb): number {
+  return ZONE_RADIUS_MM * getReferenceScale(limb);
+}
+
+/** Returns the cortex from which `procedure` corrects toward valgus or toward varus. */
+export function getUsualCortex(procedure: Procedure, isTowardValgus: boolean): Cortex {
+  return (getWedgeType(procedure) === "opening") === isTowardValgus ? "medial" : "lateral";
+}
+
+/** Returns the centers of the zones in which the hinge and the cut's entry on `cortex` usually lie. */
+export function getUsualCut(limb: Limb, procedure: Procedure, cortex: Cortex): Cut {
+  const isFemoral = getBone(procedure) === "femur";
+  const [jointMedial, jointLateral] = isFemoral
+    ? [limb.condyleMedial, limb.condyleLateral]
+    : [limb.plateauMedial, limb.plateauLateral];
+  const medialStep = scaleVector(
+    normalizeVector(getVector(jointLateral, jointMedial)),
+    getReferenceScale(limb),
+  );
+  const distalStep = scaleVector(getPerpendicular(medialStep), getValgusSign(limb));
+
+  function getPosition({ transverseMm, longitudinalMm }: JointOffset): Point {
+    const offset = addVectors(
+      scaleVector(medialStep, cortex === "medial" ? transverseMm : -transverseMm),
+      scaleVector(distalStep, isFemoral ? -longitudinalMm : longitudinalMm),
+    );
+    return addVectors(getMidpoint(jointMedial, jointLateral), offset);
+  }
+
+  const { hinge, cutEnd } = USUAL_OFFSETS[procedure];
+  return { procedure, hinge: getPosition(hinge), cutEnd: getPosition(cutEnd) };
+}
