@@ -7,6 +7,7 @@ import {
   type Table,
 } from "../../../core/database/table";
 import { caseImageSchema, type CaseImage } from "../domain/case-image";
+import type { ImageDependentCounts } from "../domain/describe-deletion";
 
 const imageTable: Table<CaseImage> = {
   name: "images",
@@ -30,9 +31,6 @@ export function upsertImage(executor: SqlExecutor, image: CaseImage): Promise<vo
 export function deleteImageRow(executor: SqlExecutor, imageId: string): Promise<void> {
   return deleteRecord(executor, imageTable, imageId);
 }
-
-/** The records that are deleted with an image. */
-export type ImageDependentCounts = Record<"measurements" | "annotations" | "plans", number>;
 
 export async function countImageDependents(
   executor: SqlExecutor,

@@ -6,6 +6,7 @@ import { calibrationSchema } from "./image-calibration";
 
 export const STAGES = ["preop", "intraop", "postop", "followup"] as const;
 export const MAX_IMAGE_EDGE_PX = 4096;
+export const MAX_IMAGE_SIZE = { width: MAX_IMAGE_EDGE_PX, height: MAX_IMAGE_EDGE_PX };
 export const THUMBNAIL_EDGE_PX = 512;
 
 const edgeLengthSchema = z.int().min(1).max(MAX_IMAGE_EDGE_PX);

@@ -23,3 +23,9 @@ export const calibrationSchema = z.discriminatedUnion("source", [
 ]);
 
 export type Calibration = z.infer<typeof calibrationSchema>;
+
+/** The scale that a DICOM header states. */
+export interface DicomScale {
+  pxPerMm: number;
+  source: Exclude<Calibration["source"], "line" | "ball">;
+}

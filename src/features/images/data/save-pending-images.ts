@@ -1,0 +1,82 @@
+import { createUuid } from "../../../core/database/create-uuid";
+import { fitSizeWithin } from "../../../core/geometry/fit-size";
+import { IMAGE_DIRECTORY } from "../../../core/services/file-store";
+import type { ImageEditor } from "../../../core/services/image-services";
+import type { AppStorage } from "../../../core/storage/app-storage";
+import { runFileTransaction } from "../../../core/storage/file-transaction";
+import { markCaseUpdated } from "../../cases/data/case-repository";
+import { THUMBNAIL_EDGE_PX, type CaseImage } from "../domain/case-image";
+import { getScaleFields } from "../domain/edited-image";
+import { parseImageDetails } from "../domain/image-details";
+import type { PendingImage } from "../domain/pending-image";
+import { upsertImage } from "./image-repository";
+
+const STORED_QUALITY = 92;
+const THUMBNAIL_QUALITY = 80;
+const THUMBNAIL_BOUNDS = { width: THUMBNAIL_EDGE_PX, height: THUMBNAIL_EDGE_PX };
+
+function buildCaseImage(
+  pendingImage: PendingImage,
+  fields: Pick<CaseImage, "id" | "caseId" | "stage" | "createdAt">,
+): CaseImage {
+  const { file, scale, redactions } = pendingImage.history.present;
+  return {
+    ...fields,
+    ...parseImageDetails({ ...pendingImage, stage: fields.stage }),
+    ...getScaleFields(scale),
+    filePath: `${IMAGE_DIRECTORY}/${fields.id}.jpg`,
+    thumbPath: `${IMAGE_DIRECTORY}/${fields.id}-thumb.jpg`,
+    widthPx: file.widthPx,
+    heightPx: file.heightPx,
+    verticalOffsetDeg: 0,
+    verticalLine: null,
+    redactions,
+  };
+}
+
+async function writeImageFiles(
+  imageEditor: ImageEditor,
+  sourcePath: string,
+  image: CaseImage,
+): Promise<void> {
+  const size = { width: image.widthPx, height: image.heightPx };
+  const outputs = [
+    { destinationPath: image.filePath, size, quality: STORED_QUALITY },
+    {
+      destinationPath: image.thumbPath,
+      size: fitSizeWithin(size, THUMBNAIL_BOUNDS),
+      quality: THUMBNAIL_QUALITY,
+    },
+  ];
+  for (const output of outputs) await imageEditor.resizeImage({ ...output, sourcePath, mode: "stretch" });
+}
+
+/** Stores every image with its thumbnail, or none. The working copies remain, so a failed save can be retried. */
+export async function savePendingImages(
+  storage: AppStorage,
+  imageEditor: ImageEditor,
+  pendingImages: readonly PendingImage[],
+  sharedFields: Pick<CaseImage, "caseId" | "stage">,
+): Promise<void> {
+  const now = storage.clock.getCurrentTime();
+  const entries = await Promise.all(
+    pendingImages.map(async (pendingImage) => ({
+      sourcePath: pendingImage.history.present.file.filePath,
+      image: buildCaseImage(pendingImage, {
+        ...sharedFields,
+        id: await createUuid(storage.database),
+        createdAt: now.toISOString(),
+      }),
+    })),
+  );
+  await runFileTransaction(storage, {
+    filePaths: entries.flatMap(({ image }) => [image.filePath, image.thumbPath]),
+    async writeFiles() {
+      for (const { sourcePath, image } of entries) await writeImageFiles(imageEditor, sourcePath, image);
+    },
+    async writeRows(transaction) {
+      for (const { image } of entries) await upsertImage(transaction, image);
+      await markCaseUpdated(transaction, sharedFields.caseId, now);
+    },
+  });
+}
