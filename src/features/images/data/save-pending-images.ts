@@ -1,19 +1,16 @@
 import { createUuid } from "../../../core/database/create-uuid";
-import { fitSizeWithin } from "../../../core/geometry/fit-size";
-import { IMAGE_DIRECTORY } from "../../../core/services/file-store";
 import type { ImageEditor } from "../../../core/services/image-services";
 import type { AppStorage } from "../../../core/storage/app-storage";
 import { runFileTransaction } from "../../../core/storage/file-transaction";
 import { markCaseUpdated } from "../../cases/data/case-repository";
-import { THUMBNAIL_EDGE_PX, type CaseImage } from "../domain/case-image";
+import { getImagePaths, type CaseImage } from "../domain/case-image";
 import { getScaleFields } from "../domain/edited-image";
 import { parseImageDetails } from "../domain/image-details";
 import type { PendingImage } from "../domain/pending-image";
 import { upsertImage } from "./image-repository";
+import { writeThumbnail } from "./write-thumbnail";
 
 const STORED_QUALITY = 92;
-const THUMBNAIL_QUALITY = 80;
-const THUMBNAIL_BOUNDS = { width: THUMBNAIL_EDGE_PX, height: THUMBNAIL_EDGE_PX };
 
 function buildCaseImage(
   pendingImage: PendingImage,
@@ -24,8 +21,7 @@ function buildCaseImage(
     ...fields,
     ...parseImageDetails({ ...pendingImage, stage: fields.stage }),
     ...getScaleFields(scale),
-    filePath: `${IMAGE_DIRECTORY}/${fields.id}.jpg`,
-    thumbPath: `${IMAGE_DIRECTORY}/${fields.id}-thumb.jpg`,
+    ...getImagePaths(fields.id),
     widthPx: file.widthPx,
     heightPx: file.heightPx,
     verticalOffsetDeg: 0,
@@ -40,15 +36,14 @@ async function writeImageFiles(
   image: CaseImage,
 ): Promise<void> {
   const size = { width: image.widthPx, height: image.heightPx };
-  const outputs = [
-    { destinationPath: image.filePath, size, quality: STORED_QUALITY },
-    {
-      destinationPath: image.thumbPath,
-      size: fitSizeWithin(size, THUMBNAIL_BOUNDS),
-      quality: THUMBNAIL_QUALITY,
-    },
-  ];
-  for (const output of outputs) await imageEditor.resizeImage({ ...output, sourcePath, mode: "stretch" });
+  await imageEditor.resizeImage({
+    sourcePath,
+    destinationPath: image.filePath,
+    size,
+    mode: "stretch",
+    quality: STORED_QUALITY,
+  });
+  await writeThumbnail(imageEditor, image);
 }
 
 /** Stores every image with its thumbnail, or none. The working copies remain, so a failed save can be retried. */

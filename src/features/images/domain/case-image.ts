@@ -2,6 +2,7 @@ import * as z from "zod";
 import { calendarDateSchema, freeTextSchema, idSchema, instantSchema } from "../../../core/field-schemas";
 import { pointSchema } from "../../../core/geometry/point";
 import { rectSchema } from "../../../core/geometry/rect";
+import { IMAGE_DIRECTORY } from "../../../core/services/file-store";
 import { calibrationSchema } from "./image-calibration";
 
 export const STAGES = ["preop", "intraop", "postop", "followup"] as const;
@@ -36,3 +37,10 @@ export const caseImageSchema = z.object({
 
 export type CaseImage = z.infer<typeof caseImageSchema>;
 export type Stage = CaseImage["stage"];
+
+export function getImagePaths(imageId: string): Pick<CaseImage, "filePath" | "thumbPath"> {
+  return {
+    filePath: `${IMAGE_DIRECTORY}/${imageId}.jpg`,
+    thumbPath: `${IMAGE_DIRECTORY}/${imageId}-thumb.jpg`,
+  };
+}
