@@ -1,3 +1,6 @@
+// A zone other than UTC, so that a date that shifts with the time zone fails its test.
+process.env.TZ = "Asia/Tokyo";
+
 const NATIVE_ADAPTER_DIRECTORY = "<rootDir>/src/platform/native/";
 const COMPILED_PACKAGES = "node_modules/(?!(@[^/]+/)?[^/]*react-native|@react-navigation|image-dimensions)";
 const ROOTS = ["<rootDir>/src", "<rootDir>/dev", "<rootDir>/scripts"];

@@ -21,7 +21,6 @@ function StartedApp({ startup }: { startup: StartupResult & { ok: true } }): Rea
         <PreferencesProvider initialPreferences={startup.preferences}>
           <AppNavigator />
           <DialogHost />
-          <ToastOutlet />
         </PreferencesProvider>
       </QueryClientProvider>
     </StorageContext>
@@ -45,6 +44,7 @@ export function App({ services }: { services: AppServices }): ReactElement {
             ) : (
               <RecoveryScreen error={startup.error} onRetry={() => setStartup(null)} />
             )}
+            <ToastOutlet />
           </I18nextProvider>
         )}
       </ServicesContext>

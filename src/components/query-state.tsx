@@ -2,7 +2,7 @@ import CircleAlert from "lucide-react-native/icons/circle-alert";
 import SearchX from "lucide-react-native/icons/search-x";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { RecordNotFoundError } from "../core/errors";
+import { CorruptDatabaseError, RecordNotFoundError } from "../core/errors";
 import { Button } from "./button";
 import { LoadingState } from "./loading-state";
 import { MessageState } from "./message-state";
@@ -15,8 +15,18 @@ interface QueryStateProps {
 
 /** The loading or error state of a query that has no data. */
 export function QueryState({ query }: QueryStateProps): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useTranslation(["common", "recovery"]);
   if (query.error === null) return <LoadingState />;
+  if (query.error instanceof CorruptDatabaseError) {
+    return (
+      <MessageState
+        icon={CircleAlert}
+        tone="danger"
+        title={t("recovery:damagedRecord.title")}
+        message={t("recovery:damagedRecord.message")}
+      />
+    );
+  }
   if (query.error instanceof RecordNotFoundError) {
     return (
       <MessageState

@@ -22,6 +22,14 @@ export class NewerDatabaseError extends Error {
   }
 }
 
+/** The database file, or a row in it, is damaged. */
+export class CorruptDatabaseError extends Error {
+  constructor(detail: string) {
+    super(`The database is corrupt: ${detail}`);
+    this.name = "CorruptDatabaseError";
+  }
+}
+
 /** Image files exist, but the database that refers to them is missing or empty. */
 export class MissingDatabaseError extends Error {
   constructor(imageFileCount: number) {

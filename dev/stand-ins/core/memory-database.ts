@@ -7,6 +7,9 @@ export function createMemoryDatabase(): DatabaseService {
   let storedDatabase: Database | undefined;
   return {
     hasDatabaseFile: async () => storedDatabase !== undefined,
+    async deleteDatabaseFile() {
+      storedDatabase = undefined;
+    },
     async openConnection() {
       const database = (storedDatabase ??= new Database(":memory:"));
       // A new connection has no open transaction, and foreign keys are off.

@@ -1,5 +1,5 @@
 import { Mutex } from "async-mutex";
-import { getErrorMessage, StorageFullError } from "../errors";
+import { CorruptDatabaseError, getErrorMessage, StorageFullError } from "../errors";
 import type { SqlConnection, SqlExecutor, SqlRow, SqlValue } from "./sql";
 
 export interface Database extends SqlConnection {
@@ -12,8 +12,13 @@ export interface Database extends SqlConnection {
   subscribeToCommits(listener: () => void): () => void;
 }
 
-// nitro-sqlite errors carry no result code, so SQLITE_FULL is identified by its message.
-const SQLITE_FULL_MESSAGE = "database or disk is full";
+/** nitro-sqlite errors carry no result code, so they are identified by SQLite's message. */
+function classifyError(error: unknown): unknown {
+  const message = getErrorMessage(error);
+  if (message.includes("database or disk is full")) return new StorageFullError(error);
+  const isCorrupt = /file is not a database|disk image is malformed|malformed database schema/.test(message);
+  return isCorrupt ? new CorruptDatabaseError(message) : error;
+}
 
 /** Serializes access to `connection` and adds transactions to it. */
 export function createDatabase(connection: SqlConnection): Database {
@@ -24,7 +29,7 @@ export function createDatabase(connection: SqlConnection): Database {
     try {
       return await connection.executeSql(sql, parameters);
     } catch (error) {
-      throw getErrorMessage(error).includes(SQLITE_FULL_MESSAGE) ? new StorageFullError(error) : error;
+      throw classifyError(error);
     }
   }
 

@@ -1,5 +1,5 @@
 import type * as z from "zod";
-import { RecordNotFoundError } from "../errors";
+import { CorruptDatabaseError, RecordNotFoundError } from "../errors";
 import type { SqlExecutor, SqlRow, SqlValue } from "./sql";
 
 /** Maps records to the rows of one table. Columns have the names of the record's fields. */
@@ -19,9 +19,14 @@ function encodeValue(value: unknown): SqlValue {
 
 function decodeRow<Entity>(table: Table<Entity>, row: SqlRow): Entity {
   const fields: Record<string, unknown> = { ...row };
-  for (const column of table.jsonColumns ?? []) fields[column] = JSON.parse(String(row[column]));
-  for (const column of table.booleanColumns ?? []) fields[column] = row[column] === 1;
-  return table.schema.parse(fields);
+  try {
+    for (const column of table.jsonColumns ?? []) fields[column] = JSON.parse(String(row[column]));
+    for (const column of table.booleanColumns ?? []) fields[column] = row[column] === 1;
+    return table.schema.parse(fields);
+  } catch {
+    // Every record is validated when it is written, so an invalid one was damaged afterward.
+    throw new CorruptDatabaseError(`invalid row in table ${table.name}, id=${row[table.primaryKey]}`);
+  }
 }
 
 /** `clauses` is the constant SQL that follows `FROM <table>`. Values belong in `parameters`. */

@@ -7,6 +7,8 @@ export interface DatabaseService {
   hasDatabaseFile(): Promise<boolean>;
   /** Creates the file when it does not exist. */
   openConnection(): Promise<SqlConnection>;
+  /** No connection may be open. */
+  deleteDatabaseFile(): Promise<void>;
 }
 
 export interface LocaleService {

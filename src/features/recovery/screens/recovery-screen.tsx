@@ -1,9 +1,28 @@
+import AppWindow from "lucide-react-native/icons/app-window";
+import CircleArrowUp from "lucide-react-native/icons/circle-arrow-up";
 import DatabaseZap from "lucide-react-native/icons/database-zap";
+import HardDrive from "lucide-react-native/icons/hard-drive";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { StatusBar } from "react-native";
+import { SafeAreaView } from "react-native-safe-area-context";
 import { Button } from "../../../components/button";
+import type { IconComponent } from "../../../components/icon";
 import { MessageState } from "../../../components/message-state";
+import { DialogOutlet } from "../../../components/modals/dialog-outlet";
 import { Screen } from "../../../components/screen";
+import type { Tone } from "../../../components/tone";
+import { DamagedLibraryActions } from "../components/damaged-library-actions";
+import { classifyStartupError, type StartupFailure } from "../domain/startup-failure";
+
+const FAILURE_STYLES: Record<StartupFailure, { icon: IconComponent; tone: Tone }> = {
+  damaged: { icon: DatabaseZap, tone: "danger" },
+  newer: { icon: CircleArrowUp, tone: "primary" },
+  locked: { icon: AppWindow, tone: "primary" },
+  unavailable: { icon: HardDrive, tone: "warning" },
+  storageFull: { icon: HardDrive, tone: "warning" },
+  unknown: { icon: DatabaseZap, tone: "danger" },
+};
 
 interface RecoveryScreenProps {
   error: unknown;
@@ -11,18 +30,21 @@ interface RecoveryScreenProps {
 }
 
 /** Shown in place of the app when its storage cannot be opened. */
-export function RecoveryScreen({ onRetry }: RecoveryScreenProps): ReactElement {
+export function RecoveryScreen({ error, onRetry }: RecoveryScreenProps): ReactElement {
   const { t } = useTranslation(["recovery", "common"]);
+  const failure = classifyStartupError(error);
   return (
-    <Screen header={null}>
+    <Screen header={<SafeAreaView edges={["top"]} />}>
+      <StatusBar barStyle="dark-content" />
       <MessageState
-        icon={DatabaseZap}
-        tone="danger"
-        title={t("openFailed.title")}
-        message={t("openFailed.message")}
+        {...FAILURE_STYLES[failure]}
+        title={t(`failures.${failure}.title`)}
+        message={t(`failures.${failure}.message`)}
       >
         <Button label={t("common:actions.retry")} onPress={onRetry} />
+        {failure === "damaged" && <DamagedLibraryActions onErased={onRetry} />}
       </MessageState>
+      <DialogOutlet />
     </Screen>
   );
 }

@@ -34,6 +34,9 @@ const databaseWorker = {
     filePool = await (await sqliteModule).installOpfsSAHPoolVfs({ directory: "database" });
   },
   hasDatabaseFile: (): boolean => filePool.getFileNames().includes(DATABASE_PATH),
+  deleteDatabaseFile(): void {
+    filePool.getFileNames().forEach((fileName) => filePool.unlink(fileName));
+  },
   openConnection(): void {
     database = new filePool.OpfsSAHPoolDb(DATABASE_PATH);
   },

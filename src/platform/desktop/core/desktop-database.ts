@@ -30,6 +30,7 @@ export function createDesktopDatabase(): DatabaseService {
       await installFileSystem();
       return worker.hasDatabaseFile();
     },
+    deleteDatabaseFile: () => worker.deleteDatabaseFile(),
     async openConnection() {
       await installFileSystem();
       await worker.openConnection();

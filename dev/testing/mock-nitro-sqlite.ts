@@ -1,0 +1,21 @@
+// Replaces react-native-nitro-sqlite in adapter tests: real SQLite in a file, with the library's behavior.
+import { DocumentDirectoryPath } from "@dr.pogodin/react-native-fs";
+import { Database } from "node-sqlite3-wasm";
+import type { SqlValue } from "../../src/core/database/sql";
+
+interface MockConnection {
+  executeAsync(sql: string, parameters: SqlValue[]): Promise<{ rows: { _array: unknown[] } }>;
+  close(): void;
+}
+
+/** `location` is relative to the document directory. Only the first statement of `sql` runs. */
+function openConnection({ name, location }: { name: string; location: string }): MockConnection {
+  const database = new Database(`${DocumentDirectoryPath}/${location}/${name}`);
+  database.exec("PRAGMA foreign_keys = OFF");
+  return {
+    executeAsync: async (sql, parameters) => ({ rows: { _array: database.all(sql, parameters) } }),
+    close: () => database.close(),
+  };
+}
+
+export { openConnection as open };
