@@ -8,7 +8,10 @@ import { ExportSection } from "./export-section";
 import { FindingsSection } from "./findings-section";
 import { FollowUpsSection } from "./follow-ups-section";
 import { ImagesSection } from "./images-section";
+import { MeasurementsSection } from "./measurements-section";
 import { NotesSection } from "./notes-section";
+import { PlansSection } from "./plans-section";
+import { SummaryTiles } from "./summary-tiles";
 
 /** The body of Case Detail: one column on a phone, two on a wide window. */
 export const CaseSections = memo(function CaseSections({
@@ -20,13 +23,16 @@ export const CaseSections = memo(function CaseSections({
   const { caseRecord } = contents;
   const columnStyle = [styles.stack, isWide && styles.column];
   return (
-    <View style={styles.stack}>
+    <View style={styles.body}>
       <CaseHeading caseRecord={caseRecord} />
       <View style={isWide ? styles.columns : styles.stack}>
         <View style={columnStyle}>
+          <SummaryTiles contents={contents} />
           <ImagesSection contents={contents} />
+          <MeasurementsSection contents={contents} />
         </View>
         <View style={columnStyle}>
+          <PlansSection contents={contents} />
           <FindingsSection contents={contents} />
           <FollowUpsSection contents={contents} />
           <NotesSection caseRecord={caseRecord} />
@@ -38,6 +44,7 @@ export const CaseSections = memo(function CaseSections({
 });
 
 const styles = StyleSheet.create({
+  body: { gap: spacing.md },
   stack: { gap: spacing.sm },
   columns: { flexDirection: "row", gap: spacing.lg },
   column: { flex: 1 },

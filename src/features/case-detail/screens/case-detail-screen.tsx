@@ -14,6 +14,8 @@ import { sizes, spacing, typography } from "../../../theme/tokens";
 import { loadCaseContents } from "../../report/data/load-case-contents";
 import { CaseMenu } from "../components/case-menu";
 import { CaseSections } from "../components/case-sections";
+import { NextStepButton } from "../components/next-step-button";
+import { getNextStep } from "../domain/next-step";
 
 const SCROLL_EVENT_INTERVAL_MS = 50;
 
@@ -25,6 +27,15 @@ export default function CaseDetailScreen({ route, navigation }: ScreenProps<"Cas
 
   if (query.data === undefined) return <QueryStateScreen query={query} />;
   const contents = query.data;
+  const nextStep = getNextStep(contents);
+  const exportButton = (
+    <Button
+      variant={nextStep === null ? "primary" : "secondary"}
+      icon={Share}
+      label={t("export.action")}
+      onPress={() => navigation.navigate("Export", { caseId })}
+    />
+  );
   return (
     <Screen
       header={
@@ -40,17 +51,8 @@ export default function CaseDetailScreen({ route, navigation }: ScreenProps<"Cas
           <CaseMenu caseRecord={contents.caseRecord} />
         </ScreenHeader>
       }
-      secondaryAction={
-        <Button
-          variant="secondary"
-          icon={Share}
-          label={t("export.action")}
-          onPress={() => navigation.navigate("Export", { caseId })}
-        />
-      }
-      mainAction={
-        <Button label={t("plans.add")} onPress={() => navigation.navigate("Planner", { caseId })} />
-      }
+      secondaryAction={nextStep !== null && exportButton}
+      mainAction={nextStep === null ? exportButton : <NextStepButton step={nextStep} contents={contents} />}
     >
       <ScrollView
         onScroll={(event) =>

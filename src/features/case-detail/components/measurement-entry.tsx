@@ -1,0 +1,105 @@
+import ChevronDown from "lucide-react-native/icons/chevron-down";
+import ChevronUp from "lucide-react-native/icons/chevron-up";
+import GraduationCap from "lucide-react-native/icons/graduation-cap";
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { AppText } from "../../../components/app-text";
+import { Button } from "../../../components/button";
+import { joinDetails } from "../../../core/i18n/join-details";
+import { useAppNavigation } from "../../../navigation/routes";
+import { createStylesHook } from "../../../theme/surface";
+import { spacing } from "../../../theme/tokens";
+import { describeCalibrationSource } from "../../images/domain/describe-calibration";
+import { MeasurementCard } from "../../measurement/components/measurement-card";
+import { listDerivedFindings } from "../../measurement/domain/derived-findings";
+import { getTool } from "../../measurement/domain/tool-registry";
+import { useValueContext } from "../../measurement/hooks/use-value-context";
+import type { CaseContents } from "../../report/domain/case-contents";
+import type { MeasurementRecords } from "../domain/case-records";
+import { MeasurementMenu } from "./measurement-menu";
+
+const COLLAPSED_VALUE_COUNT = 3;
+
+interface MeasurementEntryProps {
+  records: MeasurementRecords;
+  contents: CaseContents;
+}
+
+export function MeasurementEntry({ records, contents }: MeasurementEntryProps): ReactElement {
+  const { t } = useTranslation(["common", "caseDetail"]);
+  const styles = useStyles();
+  const navigation = useAppNavigation();
+  const context = useValueContext(records);
+  const [isExpanded, setIsExpanded] = useState(false);
+  const { measurement, image, measurements } = records;
+  const { id, imageId, role, referenceId } = measurement;
+
+  const definitions = getTool(measurement.tool).values.filter(({ key }) => key in measurement.values);
+  const isCollapsible = definitions.length > COLLAPSED_VALUE_COUNT;
+  const isCollapsed = isCollapsible && !isExpanded;
+  const visibleDefinitions = isCollapsed ? definitions.slice(0, COLLAPSED_VALUE_COUNT) : definitions;
+  const visibleValues = Object.entries(measurement.values).filter(([key]) =>
+    visibleDefinitions.some((definition) => definition.key === key),
+  );
+  const hasCalibratedLength = image.pxPerMm !== null && visibleDefinitions.some(({ unit }) => unit === "mm");
+
+  function openMeasurement(): void {
+    if (referenceId === null) navigation.navigate("Workspace", { imageId, measurementId: id });
+    else navigation.navigate("Practice", { referenceId, attemptId: id });
+  }
+
+  return (
+    <MeasurementCard
+      measurement={{ ...measurement, values: Object.fromEntries(visibleValues) }}
+      context={context}
+      detail={joinDetails([
+        t(`stages.${image.stage}`),
+        image.takenAt && context.formatter.formatDate(image.takenAt),
+      ])}
+      findings={listDerivedFindings(measurements, context).filter(
+        ({ isWarning }) => isWarning || !isCollapsed,
+      )}
+      onPress={openMeasurement}
+      onCalibrate={() => navigation.navigate("Calibration", { imageId })}
+    >
+      {hasCalibratedLength && (
+        <AppText variant="caption" color="textMuted">
+          {describeCalibrationSource(image.calibration, t, context.formatter)}
+        </AppText>
+      )}
+      <View style={styles.footer}>
+        <View style={styles.links}>
+          {isCollapsible && (
+            <Button
+              variant="link"
+              icon={isExpanded ? ChevronUp : ChevronDown}
+              label={t(isExpanded ? "caseDetail:measurements.collapse" : "caseDetail:measurements.expand")}
+              onPress={() => setIsExpanded(!isExpanded)}
+            />
+          )}
+          {role === "reference" && (
+            <Button
+              variant="link"
+              icon={GraduationCap}
+              label={t("caseDetail:measurements.practice")}
+              onPress={() => navigation.navigate("Practice", { referenceId: id })}
+            />
+          )}
+        </View>
+        <MeasurementMenu measurement={measurement} contents={contents} onOpen={openMeasurement} />
+      </View>
+    </MeasurementCard>
+  );
+}
+
+const useStyles = createStylesHook((palette) => ({
+  // The touch targets extend into the card's padding.
+  footer: {
+    flexDirection: "row",
+    marginBottom: -spacing.md,
+    borderTopWidth: 1,
+    borderTopColor: palette.divider,
+  },
+  links: { flex: 1, flexDirection: "row", flexWrap: "wrap", columnGap: spacing.gutter },
+}));
