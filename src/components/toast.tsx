@@ -29,9 +29,13 @@ export function showToast(content: ToastContent): void {
   AccessibilityInfo.announceForAccessibility(content.message);
 }
 
+export function hideToast(): void {
+  Toast.hide();
+}
+
 function ToastCard({ tone, message, action }: ToastContent): ReactElement {
   function runAction(): void {
-    Toast.hide();
+    hideToast();
     action?.onPress();
   }
 
