@@ -1,7 +1,10 @@
-import { createPlacement } from "../../canvas/domain/placement";
+import { createPlacement, removePoint } from "../../canvas/domain/placement";
 import type { Cut } from "./cut";
 import {
+  CUT_LANDMARKS,
   findDraftCut,
+  getDraftProcedure,
+  getPointKey,
   INITIAL_DRAFT,
   listBones,
   listCutPoints,
@@ -52,14 +55,23 @@ export function setTargetMode(
   );
 }
 
+export function removeCut(draft: PlanDraft, bone: Bone): PlanDraft {
+  const keys = CUT_LANDMARKS.map((landmark) => getPointKey(getDraftProcedure(draft, bone), landmark));
+  return { ...draft, placement: keys.reduce(removePoint, draft.placement) };
+}
+
 function replaceCut(draft: PlanDraft, bone: Bone, transformCut: (cut: Cut) => Cut): PlanDraft {
   const oldCut = findDraftCut(draft, bone);
   if (oldCut === null) return draft;
   const newCut = transformCut(oldCut);
-  const replacedKeys = [oldCut, newCut].flatMap(listCutPoints).map((point) => point.key);
-  const otherPoints = draft.placement.points.filter((point) => !replacedKeys.includes(point.key));
-  const placement = createPlacement([...otherPoints, ...listCutPoints(newCut)]);
-  return setWedgeType({ ...draft, placement }, bone, getWedgeType(newCut.procedure));
+  const emptyDraft = removeCut(
+    setWedgeType(removeCut(draft, bone), bone, getWedgeType(newCut.procedure)),
+    bone,
+  );
+  return {
+    ...emptyDraft,
+    placement: createPlacement([...emptyDraft.placement.points, ...listCutPoints(newCut)]),
+  };
 }
 
 export function swapCutPoints(draft: PlanDraft, bone: Bone): PlanDraft {

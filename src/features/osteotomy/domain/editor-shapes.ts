@@ -1,11 +1,13 @@
 import type { Rect } from "../../../core/geometry/rect";
 import { overlayColors } from "../../../theme/tokens";
+import type { Handle } from "../../canvas/domain/scene";
 import type { Shape } from "../../canvas/domain/shape";
+import { formatQuantity } from "../../measurement/domain/format-value";
 import type { Cut } from "./cut";
-import { getValgusSign } from "./limb";
+import { getValgusSign, type MeasuredLimb } from "./limb";
+import type { DescriptionContext } from "./plan-description";
 import { findDraftCut, getDraftProcedure, listBones, type PlanDraft } from "./plan-draft";
-import { findNextStep, listCutSteps } from "./plan-handles";
-import type { MeasuredLimb } from "./plan-osteotomy";
+import { FEMORAL_HANDLE_KEYS, findNextStep, listCutSteps, TARGET_HANDLE_KEY } from "./plan-handles";
 import { buildLimbShapes, getKneeRegion } from "./plan-shapes";
 import type { Bone, Cortex } from "./procedure";
 import { solveWeightBearingLine } from "./solve-rotation";
@@ -62,4 +64,27 @@ export function buildGuideShapes(draft: PlanDraft, source: MeasuredLimb): Shape[
     return cut ? [{ kind: "line", start: cut.hinge, end: cut.cutEnd, color }] : [];
   });
   return [...buildLimbShapes(source.limb), ...zones, ...cutLines];
+}
+
+/** Names the hinges, and gives the target's position on the plateau. */
+export function buildHandleLabels(
+  handles: readonly Handle[],
+  targetPercent: number | null,
+  context: DescriptionContext,
+): Shape[] {
+  const { i18n } = context;
+  const hingeText = i18n.t("osteotomy:labels.hinge");
+  const texts: Record<string, string> = {
+    hinge: hingeText,
+    [FEMORAL_HANDLE_KEYS.hinge]: hingeText,
+    [TARGET_HANDLE_KEY]: i18n.t("osteotomy:labels.target", {
+      value: formatQuantity(targetPercent ?? 0, "pct", context),
+    }),
+  };
+  return handles.flatMap(({ key, position }): Shape[] => {
+    const text = texts[key];
+    return text === undefined
+      ? []
+      : [{ kind: "label", anchor: position, text, color: overlayColors.reference }];
+  });
 }

@@ -15,7 +15,7 @@ const LIMB_LANDMARKS = [
   "ankleCenter",
 ] as const;
 
-export const ALIGNMENT_KEYS = [
+const ALIGNMENT_KEYS = [
   "hka",
   "mpta",
   "ldfa",
@@ -26,8 +26,12 @@ export const ALIGNMENT_KEYS = [
 
 /** The landmarks of a `coronalLimb` measurement, in image pixels. */
 export type Limb = Record<(typeof LIMB_LANDMARKS)[number], Point>;
-export type AlignmentKey = (typeof ALIGNMENT_KEYS)[number];
-export type Alignment = Record<AlignmentKey, number>;
+export type Alignment = Record<(typeof ALIGNMENT_KEYS)[number], number>;
+
+export interface MeasuredLimb {
+  limb: Limb;
+  alignment: Alignment;
+}
 
 /** Returns null when `points` lacks a landmark. */
 export function createLimb(points: readonly LandmarkPoint[]): Limb | null {
@@ -42,6 +46,16 @@ export function measureLimb(limb: Limb, pxPerMm: number | null): Alignment | nul
   return result.ok && ALIGNMENT_KEYS.every((key) => key in result.values)
     ? (result.values as Alignment)
     : null;
+}
+
+/** Returns null when `points` do not form a limb that the `coronalLimb` tool accepts. */
+export function createMeasuredLimb(
+  points: readonly LandmarkPoint[],
+  pxPerMm: number | null,
+): MeasuredLimb | null {
+  const limb = createLimb(points);
+  const alignment = limb && measureLimb(limb, pxPerMm);
+  return limb && alignment && { limb, alignment };
 }
 
 /** Rotates the landmarks that lie distal to a cut in `bone`. */

@@ -1,11 +1,12 @@
 import type { i18n as I18n } from "i18next";
-import { roundToDecimals, type Formatter } from "../../../core/i18n/formatter";
+import type { Formatter } from "../../../core/i18n/formatter";
 import type { CaseImage } from "../../images/domain/case-image";
 import { describeCalibrationWarning } from "../../images/domain/describe-calibration";
 import {
   createValueContext,
   formatQuantity,
   formatValue,
+  roundForDisplay,
   type FormattedValue,
   type ValueContext,
 } from "../../measurement/domain/format-value";
@@ -15,7 +16,7 @@ import type { PlanParameters, PlanResult, PlanSolution, SolvedCut } from "./plan
 import type { PlanWarning } from "./plan-warnings";
 import { getBone, getWedgeType, type Bone, type Cortex } from "./procedure";
 
-const ROW_KEYS = ["hka", "mpta", "ldfa", "weightBearingLine", "mechanicalAxisDeviation"] as const;
+export const ROW_KEYS = ["hka", "mpta", "ldfa", "weightBearingLine", "mechanicalAxisDeviation"] as const;
 
 export interface DescriptionContext extends ValueContext {
   /** Accompanies every wedge whose scale is estimated or not corrected for magnification. */
@@ -66,7 +67,7 @@ export function createDescriptionContext(
   };
 }
 
-export function describeProcedure(procedure: Procedure, cortex: Cortex, i18n: I18n): string {
+function describeProcedure(procedure: Procedure, cortex: Cortex, i18n: I18n): string {
   return i18n.t(`osteotomy:procedures.${procedure}.${cortex}`);
 }
 
@@ -105,11 +106,8 @@ export function describeDeformity(alignment: Alignment, context: DescriptionCont
   });
 }
 
-export function describeWarning(
-  warning: PlanWarning,
-  solution: PlanSolution,
-  context: DescriptionContext,
-): string {
+export function describeWarnings(solution: PlanSolution, context: DescriptionContext): string[] {
+  const { i18n, scaleWarning } = context;
   const { hka, mpta, ldfa } = solution.after.alignment;
   const values: Partial<Record<PlanWarning, string>> = {
     implausiblePlateauWidth: formatQuantity(solution.plateauWidthMm ?? 0, "mm", context),
@@ -117,7 +115,10 @@ export function describeWarning(
     ldfaOutOfRange: formatQuantity(ldfa, "deg", context),
     residualValgus: formatQuantity(hka, "deg", context),
   };
-  return context.i18n.t(`osteotomy:warnings.${warning}`, { value: values[warning] });
+  const messages = solution.warnings.map((warning) =>
+    i18n.t(`osteotomy:warnings.${warning}`, { value: values[warning] }),
+  );
+  return scaleWarning === null ? messages : [scaleWarning, ...messages];
 }
 
 function describeTarget(
@@ -136,12 +137,39 @@ function describeTarget(
     : target;
 }
 
-function describeLengthChange({ before, after }: PlanSolution, context: DescriptionContext): string {
-  const change = roundToDecimals(after.alignment.limbLength - before.alignment.limbLength, 1);
-  if (change === 0) return context.i18n.t("osteotomy:limbLength.unchanged");
-  return context.i18n.t(`osteotomy:limbLength.${change > 0 ? "longer" : "shorter"}`, {
-    value: formatQuantity(Math.abs(change), "mm", context),
-  });
+export function describeLengthChange(
+  { before, after }: PlanSolution,
+  context: DescriptionContext,
+): PlanDescription["limbLengthChange"] {
+  const { i18n } = context;
+  const change = roundForDisplay(after.alignment.limbLength - before.alignment.limbLength, "mm", context);
+  const direction = change > 0 ? "longer" : "shorter";
+  const value = formatQuantity(Math.abs(change), "mm", context);
+  const text = i18n.t(`osteotomy:limbLength.${change === 0 ? "unchanged" : direction}`, { value });
+  return {
+    name: i18n.t("osteotomy:limbLength.name"),
+    text: context.isCalibrated ? text : `${text}, ${i18n.t("measurement:uncalibrated")}`,
+  };
+}
+
+export function describeAlignmentRow(
+  key: AlignmentRow["key"],
+  beforeValue: number,
+  afterValue: number,
+  context: DescriptionContext,
+): AlignmentRow {
+  const before = formatValue(key, beforeValue, context);
+  const name = key === "weightBearingLine" ? before.fullName : before.name;
+  return { key, name, before, after: formatValue(key, afterValue, context) };
+}
+
+/** Returns the words under a signed number: "varus, below −3". Empty when there are none. */
+export function describeRemark(value: FormattedValue, { i18n }: DescriptionContext): string {
+  const { direction, statusText, isOutOfRange, isUncalibrated } = value;
+  const hasStatus = isOutOfRange || direction === null;
+  return [direction, hasStatus && statusText, isUncalibrated && i18n.t("measurement:uncalibrated")]
+    .filter(Boolean)
+    .join(", ");
 }
 
 export function describePlan(
@@ -149,29 +177,19 @@ export function describePlan(
   parameters: PlanParameters,
   context: DescriptionContext,
 ): PlanDescription {
-  const { i18n, scaleWarning } = context;
+  const { before, after } = solution;
   const cuts = solution.cuts.map((cut) => describeCut(cut, context));
-  const planWarnings = solution.warnings.map((warning) => describeWarning(warning, solution, context));
   return {
     title: cuts.map((cut) => cut.title).join(" + "),
     target: describeTarget(solution, parameters, context),
     cuts,
-    rows: ROW_KEYS.map((key) => {
-      const before = formatValue(key, solution.before.alignment[key], context);
-      return {
-        key,
-        name: key === "weightBearingLine" ? before.fullName : before.name,
-        before,
-        after: formatValue(key, solution.after.alignment[key], context),
-      };
-    }),
-    limbLengthChange: {
-      name: i18n.t("osteotomy:limbLength.name"),
-      text: describeLengthChange(solution, context),
-    },
-    deformity: describeDeformity(solution.before.alignment, context),
-    warnings: scaleWarning === null ? planWarnings : [scaleWarning, ...planWarnings],
-    formulaNote: i18n.t("osteotomy:formulaNote"),
+    rows: ROW_KEYS.map((key) =>
+      describeAlignmentRow(key, before.alignment[key], after.alignment[key], context),
+    ),
+    limbLengthChange: describeLengthChange(solution, context),
+    deformity: describeDeformity(before.alignment, context),
+    warnings: describeWarnings(solution, context),
+    formulaNote: context.i18n.t("osteotomy:formulaNote"),
   };
 }
 

@@ -81,7 +81,8 @@ function getEnteredTarget(plan: OsteotomyPlan): Pick<PlanDraft, "targetMode" | "
   return { targetMode: plan.targetMode, targetValue: plan.targetValue };
 }
 
-export function createDraftFromPlan(plan: OsteotomyPlan): PlanDraft {
+export function createDraftFromPlan(plan: OsteotomyPlan | null): PlanDraft {
+  if (plan === null) return INITIAL_DRAFT;
   const cuts: Cut[] = plan.femoralLevel ? [plan.femoralLevel, plan] : [plan];
   const wedgeTypes = { ...INITIAL_DRAFT.wedgeTypes };
   for (const { procedure } of cuts) wedgeTypes[getBone(procedure)] = getWedgeType(procedure);
@@ -93,4 +94,11 @@ export function createDraftFromPlan(plan: OsteotomyPlan): PlanDraft {
     targetLdfa: plan.femoralLevel?.targetLdfa ?? INITIAL_DRAFT.targetLdfa,
     segmentWidthRatio: plan.options.segmentWidthRatio ?? INITIAL_DRAFT.segmentWidthRatio,
   };
+}
+
+/** A selection, or a choice of procedure without a point, is not work that could be lost. */
+export function hasUnsavedChanges(draft: PlanDraft, savedDraft: PlanDraft): boolean {
+  const serializeDraft = (content: PlanDraft): string =>
+    JSON.stringify({ ...content, placement: content.placement.points });
+  return draft.placement.points.length > 0 && serializeDraft(draft) !== serializeDraft(savedDraft);
 }

@@ -24,7 +24,7 @@ import { normalizeTargetValue } from "./target-rules";
 export const TARGET_HANDLE_KEY = "target";
 
 /** In a double level the plain keys belong to the tibial cut. */
-const FEMORAL_HANDLE_KEYS = { hinge: "femoralHinge", cutEnd: "femoralCutEnd" };
+export const FEMORAL_HANDLE_KEYS = { hinge: "femoralHinge", cutEnd: "femoralCutEnd" };
 
 /** One point that the user places. */
 export interface CutStep {

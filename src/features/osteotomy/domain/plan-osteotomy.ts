@@ -12,11 +12,10 @@ import {
 } from "./cut";
 import {
   computePlateauWidth,
-  createLimb,
+  createMeasuredLimb,
   measureLimb,
   rotateDistalLandmarks,
-  type Alignment,
-  type Limb,
+  type MeasuredLimb,
 } from "./limb";
 import { WHAT_IF_MODES } from "./osteotomy-plan";
 import { listPlanWarnings, type PlanWarning } from "./plan-warnings";
@@ -85,11 +84,6 @@ export interface PlanRejection {
 }
 
 export type PlanResult = PlanSolution | PlanRejection;
-
-export interface MeasuredLimb {
-  limb: Limb;
-  alignment: Alignment;
-}
 
 interface Target {
   mode: TargetMode | "ldfa";
@@ -176,12 +170,8 @@ export function moveCut<DistalCut extends Cut>(cut: DistalCut, proximalCut: Solv
 /** Rotates the landmarks distal to each cut until the limb reaches the target, and measures the result. */
 export function planOsteotomy(input: PlanInput): PlanResult {
   const { femoralLevel = null, pxPerMm, age = null } = input;
-  const limb = createLimb(input.points);
-  const alignment = limb && measureLimb(limb, pxPerMm);
-  if (limb === null || alignment === null) {
-    return { ok: false, reason: "invalidLimb", bone: getBone(input.procedure) };
-  }
-  const before = { limb, alignment };
+  const before = createMeasuredLimb(input.points, pxPerMm);
+  if (before === null) return { ok: false, reason: "invalidLimb", bone: getBone(input.procedure) };
 
   const firstLevel =
     femoralLevel &&
@@ -196,7 +186,7 @@ export function planOsteotomy(input: PlanInput): PlanResult {
 
   const lastCut = { ...after.cut, hinge: input.hinge, cutEnd: input.cutEnd };
   const cuts = firstLevel ? [firstLevel.cut, lastCut] : [lastCut];
-  const plateauWidthMm = pxPerMm === null ? null : computePlateauWidth(limb) / pxPerMm;
+  const plateauWidthMm = pxPerMm === null ? null : computePlateauWidth(before.limb) / pxPerMm;
   return {
     ok: true,
     values: {
@@ -207,7 +197,13 @@ export function planOsteotomy(input: PlanInput): PlanResult {
       postLDFA: after.alignment.ldfa,
       postWeightBearingLine: after.alignment.weightBearingLine,
     },
-    warnings: listPlanWarnings({ cuts, before: alignment, after: after.alignment, plateauWidthMm, age }),
+    warnings: listPlanWarnings({
+      cuts,
+      before: before.alignment,
+      after: after.alignment,
+      plateauWidthMm,
+      age,
+    }),
     cuts,
     before,
     after: { limb: after.limb, alignment: after.alignment },

@@ -5,13 +5,15 @@ import { MAX_CORRECTION_DEG, type TargetMode } from "./plan-osteotomy";
 export const TARGET_PRESETS_PCT = [50, 55, 62.5] as const;
 export const NEUTRAL_TARGET_PCT = 50;
 
-export interface TargetRule extends NumberRule {
+export type TargetRuleKey = TargetMode | "ldfa";
+
+interface TargetRule extends NumberRule {
   initial: number;
   /** The slider covers the usual values; the field accepts `min` to `max`. */
   slider: { min: number; max: number };
 }
 
-export const TARGET_RULES: Record<TargetMode | "ldfa", TargetRule> = {
+export const TARGET_RULES: Record<TargetRuleKey, TargetRule> = {
   pct: { unit: "pct", min: 0, max: 100, initial: 62.5, slider: { min: 0, max: 100 } },
   hka: { unit: "deg", min: -30, max: 30, initial: 0, slider: { min: -10, max: 10 } },
   angle: { unit: "deg", min: 0, max: MAX_CORRECTION_DEG, initial: 10, slider: { min: 0, max: 25 } },
