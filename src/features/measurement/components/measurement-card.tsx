@@ -1,5 +1,5 @@
 import ChevronRight from "lucide-react-native/icons/chevron-right";
-import type { ReactElement, ReactNode } from "react";
+import { useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { joinDetails } from "../../../core/i18n/join-details";
@@ -16,6 +16,8 @@ import type { Measurement } from "../domain/measurement";
 import { getMeasurementTitle } from "../domain/measurement-text";
 import { DerivedFindings } from "./derived-findings";
 import { ValueRows } from "./value-rows";
+
+const COLLAPSED_VALUE_COUNT = 4;
 
 interface MeasurementCardProps {
   measurement: Measurement;
@@ -43,7 +45,9 @@ export function MeasurementCard({
 }: MeasurementCardProps): ReactElement {
   const { t } = useTranslation("measurement");
   const { id, role, note } = measurement;
-  const values = formatValues(measurement, context);
+  const [isExpanded, setIsExpanded] = useState(false);
+  const allValues = formatValues(measurement, context);
+  const values = isExpanded ? allValues : allValues.slice(0, COLLAPSED_VALUE_COUNT);
   const heading = (
     <>
       <AppText variant="label" color="textSecondary" style={styles.title}>
@@ -70,6 +74,14 @@ export function MeasurementCard({
       {onCalibrate && values.some(({ isUncalibrated }) => isUncalibrated) && (
         <Button variant="link" label={t("calibrate")} onPress={onCalibrate} style={styles.link} />
       )}
+      {allValues.length > COLLAPSED_VALUE_COUNT && (
+        <Button
+          variant="link"
+          label={t(isExpanded ? "showFewerValues" : "showAllValues")}
+          onPress={() => setIsExpanded(!isExpanded)}
+          style={styles.link}
+        />
+      )}
       {children}
     </Card>
   );
@@ -80,5 +92,5 @@ const styles = StyleSheet.create({
   // The touch target extends into the card's padding.
   headingButton: { minHeight: sizes.touchTarget, marginTop: -spacing.md, marginBottom: -spacing.sm },
   title: { flex: 1 },
-  link: { alignSelf: "flex-start" },
+  link: { alignSelf: "flex-start", marginVertical: -spacing.xs },
 });
