@@ -8,6 +8,8 @@ const TOUCH_EVENT_TYPES = { down: "touchStart", move: "touchMove", up: "touchEnd
 const MOUSE_EVENT_TYPES = { down: "mousePressed", move: "mouseMoved", up: "mouseReleased" } as const;
 const DRAG_FRACTIONS = [0, 0.5, 0.75, 1];
 const PINCH_RADIUS = 40;
+/** Chromium treats a finger that lifts without resting as a fling, and then suppresses the next click. */
+const REST_DURATION_MS = 100;
 
 /** Resolves to the element's rectangle once it has been the same for several frames. */
 function getSettledRect(locator: Locator): Promise<Rect> {
@@ -75,8 +77,9 @@ export class CanvasDriver {
     await this.dispatchPointer("move", this.convertToPage(point, await this.getImageRect()));
   }
 
-  releasePointer() {
-    return this.dispatchPointer("up", this.pointerPosition);
+  async releasePointer() {
+    if (this.device === "touch") await this.page.waitForTimeout(REST_DURATION_MS);
+    await this.dispatchPointer("up", this.pointerPosition);
   }
 
   /** Ends a touch as the system does when it takes the gesture over. */
@@ -111,6 +114,7 @@ export class CanvasDriver {
     await this.dispatchTouches("touchStart", getFingers(startRadius));
     await this.dispatchTouches("touchMove", getFingers(PINCH_RADIUS));
     await this.dispatchTouches("touchMove", getFingers(startRadius * zoomFactor));
+    await this.page.waitForTimeout(REST_DURATION_MS);
     await this.dispatchTouches("touchEnd", []);
   }
 

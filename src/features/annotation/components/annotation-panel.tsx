@@ -4,7 +4,7 @@ import MousePointer2 from "lucide-react-native/icons/mouse-pointer-2";
 import MoveUpRight from "lucide-react-native/icons/move-up-right";
 import Pencil from "lucide-react-native/icons/pencil";
 import Slash from "lucide-react-native/icons/slash";
-import Trash from "lucide-react-native/icons/trash";
+import Trash from "lucide-react-native/icons/trash-2";
 import Type from "lucide-react-native/icons/type";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";

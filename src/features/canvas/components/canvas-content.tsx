@@ -79,7 +79,12 @@ export function CanvasContent(props: CanvasContentProps & LoadedProps): ReactEle
   const markedKey = mark?.target.kind === "handle" ? mark.target.key : null;
   const selectedKey = mark ? markedKey : props.selectedHandleKey;
   const selectedHandle = onDragHandle && handles.find(({ key }) => key === selectedKey);
-  const { nudgeHandle, handleArrowKey } = useNudge(selectedHandle, image, onDragHandle);
+  const canNudge = useFrozenValue(selectedHandle !== undefined, isDragging);
+  const { nudgeHandle, handleArrowKey } = useNudge(
+    isDragging ? undefined : selectedHandle,
+    image,
+    onDragHandle,
+  );
 
   const isDrawingStroke = mark?.target.kind === "drawing" && drawing?.kind === "stroke";
   const hasLoupe = mark ? !isDrawingStroke && !selectedHandle?.dragRect : openControl === "nudge";
@@ -137,7 +142,7 @@ export function CanvasContent(props: CanvasContentProps & LoadedProps): ReactEle
       <CanvasControls
         filePath={image.filePath}
         viewportHeight={view.bounds.viewport.height}
-        canNudge={selectedHandle !== undefined}
+        canNudge={canNudge}
         openControl={openControl}
         onOpenControl={setOpenControl}
         onFit={viewport.fitImage}

@@ -17,6 +17,8 @@ const SLIDERS = [
   { setting: "contrast", icon: Contrast },
 ] as const;
 
+const NEUTRAL_POSITION = 50;
+
 /** Floats over the canvas: a sheet's backdrop would darken the image that is being adjusted. */
 export function DisplayControls({ filePath }: { filePath: string }): ReactElement {
   const { t } = useTranslation("canvas");
@@ -28,11 +30,13 @@ export function DisplayControls({ filePath }: { filePath: string }): ReactElemen
           <Icon icon={icon} color="textSecondary" size={18} />
           <Slider
             label={t(`display.${setting}`)}
-            value={settings[setting] * 100}
-            min={-100}
-            max={100}
-            step={2}
-            onChange={(percent) => setDisplaySettings(filePath, { ...settings, [setting]: percent / 100 })}
+            value={(settings[setting] + 1) * NEUTRAL_POSITION}
+            min={0}
+            max={2 * NEUTRAL_POSITION}
+            step={1}
+            onChange={(position) =>
+              setDisplaySettings(filePath, { ...settings, [setting]: position / NEUTRAL_POSITION - 1 })
+            }
           />
         </View>
       ))}

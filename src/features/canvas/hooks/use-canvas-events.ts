@@ -1,4 +1,5 @@
 import { useRef } from "react";
+import { Keyboard } from "react-native";
 import { computeDistance, type Point } from "../../../core/geometry/point";
 import { useServices } from "../../../core/services/services-context";
 import type { EditPhase } from "../domain/history";
@@ -74,6 +75,8 @@ export function useCanvasEvents(
   }
 
   function handleTap(screenPosition: Point, transform: ViewTransform): void {
+    // The number keypads of iOS have no key that closes them.
+    if (Keyboard.isVisible()) return Keyboard.dismiss();
     if (!onPlacePoint) return selectAt(screenPosition, transform);
     const tapPosition = convertToImage(screenPosition, transform);
     const position = clampToImage(tapPosition, view.bounds.image);

@@ -70,6 +70,7 @@ export function useCanvasGesture(
     }
 
     return {
+      testID: "canvas-gesture",
       onTouchesDown: (event: GestureTouchEvent) => {
         "worklet";
         if (event.allTouches.length === event.changedTouches.length) startSequence(event);

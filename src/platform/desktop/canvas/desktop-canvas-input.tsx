@@ -1,4 +1,4 @@
-import { useEffect, useRef, type CSSProperties, type ReactElement } from "react";
+import { useEffect, useRef, type CSSProperties, type ReactElement, type TouchEvent } from "react";
 import type { CanvasInputProps } from "../../../core/services/canvas-services";
 import { getKeyCommand, getZoomFactor } from "./input-mapping";
 
@@ -14,6 +14,12 @@ function isUsedByTarget({ target, key }: KeyboardEvent): boolean {
   if (!(target instanceof Element)) return false;
   if (target.closest("input, textarea, select, [aria-modal='true']")) return true;
   return key.startsWith("Arrow") && target.closest("[role='slider']") !== null;
+}
+
+/** The browser follows a tap with a click on whatever the tap has just opened under the finger. */
+function preventClickAfterTap(event: TouchEvent): void {
+  const isOnRadiograph = event.target instanceof Element && event.target.matches("[role='img']");
+  if (isOnRadiograph && event.cancelable) event.preventDefault();
 }
 
 export function DesktopCanvasInput({ onZoom, onKeyCommand, children }: CanvasInputProps): ReactElement {
@@ -46,7 +52,7 @@ export function DesktopCanvasInput({ onZoom, onKeyCommand, children }: CanvasInp
   }, [onZoom]);
 
   return (
-    <div ref={containerRef} style={CONTAINER_STYLE}>
+    <div ref={containerRef} style={CONTAINER_STYLE} onTouchEnd={preventClickAfterTap}>
       {children}
     </div>
   );
