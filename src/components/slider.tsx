@@ -41,13 +41,13 @@ export function Slider({ label, value, min, max, step, onChange, onChangeEnd }: 
       // A fractional accessibility value crashes Fabric.
       aria-valuenow={Math.round(value)}
       {...keyboardProps}
-      value={value}
-      minimumValue={min}
-      maximumValue={max}
+      // The library draws the value 0 at the minimum, so its own range always starts at 0.
+      value={value - min}
+      maximumValue={max - min}
       step={step}
       tapToSeek
-      onValueChange={onChange}
-      onSlidingComplete={onChangeEnd}
+      onValueChange={(offset) => onChange(min + offset)}
+      onSlidingComplete={(offset) => onChangeEnd?.(min + offset)}
       minimumTrackTintColor={palette.primary}
       maximumTrackTintColor={palette.track}
       thumbTintColor={palette.onOutline}
