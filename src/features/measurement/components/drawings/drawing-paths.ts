@@ -2,7 +2,7 @@ import { buildContourPath, formatPathPoint } from "../../../../core/geometry/con
 import { computeCrossProduct, computeDistance, getVector, type Point } from "../../../../core/geometry/point";
 import type { Palette } from "../../../../theme/tokens";
 import type { AnatomyPart } from "./anatomy/anatomy-part";
-import type { Drawing } from "./drawing";
+import { selectFrame, type Drawing } from "./drawing";
 import type { Mark } from "./marks";
 
 /** The attributes of one SVG path. */
@@ -24,18 +24,21 @@ interface PathStyle {
 
 function buildAnatomyPath(
   { kind, contours }: AnatomyPart,
-  { palette, unitsPerPoint }: PathStyle,
+  palette: Palette,
+  outlineWidth: number,
 ): DrawingPath {
   return {
     d: contours.map((contour) => buildContourPath(contour, kind !== "detail")).join(""),
     fill: { bone: palette.primaryTint, contextBone: palette.card, detail: "none" }[kind],
     stroke: palette.textSecondary,
     strokeOpacity: kind === "bone" ? 1 : 0.5,
-    strokeWidth: (kind === "bone" ? 1 : 0.8) * unitsPerPoint,
+    strokeWidth: (kind === "bone" ? 1 : 0.8) * outlineWidth,
   };
 }
 
 function buildMarkPaths(mark: Mark, { palette, unitsPerPoint }: PathStyle): DrawingPath[] {
+  if (mark.kind === "point")
+    return [{ d: buildCirclePath(mark.position, 1.8 * unitsPerPoint), fill: palette.text }];
   const start = formatPathPoint(mark.start);
   const end = formatPathPoint(mark.end);
   if (mark.kind === "line") {
@@ -45,7 +48,7 @@ function buildMarkPaths(mark: Mark, { palette, unitsPerPoint }: PathStyle): Draw
         d: `M${start}L${end}`,
         fill: "none",
         stroke: { primary: palette.primary, secondary: palette.success, reference: palette.text }[mark.role],
-        strokeWidth: (isReference ? 1 : 1.6) * unitsPerPoint,
+        strokeWidth: (isReference ? 0.9 : 1.5) * unitsPerPoint,
         strokeDasharray: isReference ? [2 * unitsPerPoint, 2.5 * unitsPerPoint] : undefined,
       },
     ];
@@ -78,18 +81,25 @@ function buildHighlightPaths(point: Point, { palette, unitsPerPoint }: PathStyle
   ];
 }
 
-/** Returns the anatomy with `activePoint` highlighted or, without one, with the tool's lines and angles. */
+/**
+ * Returns the anatomy with `activePoint` highlighted or, without one, with the tool's lines and angles.
+ * `size` is the edge length on screen, in points.
+ */
 export function buildDrawingPaths(
   drawing: Drawing,
   activePoint: Point | undefined,
-  style: PathStyle,
+  palette: Palette,
+  size: number,
 ): DrawingPath[] {
-  const anatomyPaths = drawing.anatomy.map((part) => buildAnatomyPath(part, style));
+  const frame = selectFrame(drawing, activePoint);
+  const style = { palette, unitsPerPoint: frame.size / size };
+  const outlineWidth = (frame.isDense ? 0.6 : 1) * style.unitsPerPoint;
+  const anatomyPaths = drawing.anatomy.map((part) => buildAnatomyPath(part, palette, outlineWidth));
   if (activePoint === undefined) {
     return [...anatomyPaths, ...drawing.marks.flatMap((mark) => buildMarkPaths(mark, style))];
   }
   const guidePaths = drawing.marks
-    .filter((mark) => mark.kind === "line" && mark.role !== "reference")
+    .filter((mark) => mark.kind === "line")
     .flatMap((mark) => buildMarkPaths(mark, style))
     .map((path) => ({ ...path, strokeOpacity: 0.6, strokeWidth: style.unitsPerPoint }));
   return [...anatomyPaths, ...guidePaths, ...buildHighlightPaths(activePoint, style)];

@@ -1,9 +1,22 @@
 import type { Drawing } from "./drawing";
 import { CORONAL_LIMB_DRAWINGS } from "./tools/coronal-limb-drawings";
+import { FOOT_DRAWINGS } from "./tools/foot-drawings";
+import { CALIBRATION_DRAWINGS, GENERAL_DRAWINGS } from "./tools/general-drawings";
+import { HIP_DRAWINGS } from "./tools/hip-drawings";
 import { OSTEOTOMY_DRAWINGS } from "./tools/osteotomy-drawings";
+import { SAGITTAL_LIMB_DRAWINGS } from "./tools/sagittal-limb-drawings";
+import { SPINE_DRAWINGS } from "./tools/spine-drawings";
+import { UPPER_LIMB_DRAWINGS } from "./tools/upper-limb-drawings";
 
 /** Keyed by tool key. The planner's cuts and the calibration methods have keys of their own. */
 export const DRAWINGS: Readonly<Record<string, Drawing>> = {
   ...CORONAL_LIMB_DRAWINGS,
+  ...SAGITTAL_LIMB_DRAWINGS,
+  ...SPINE_DRAWINGS,
+  ...UPPER_LIMB_DRAWINGS,
+  ...FOOT_DRAWINGS,
+  ...HIP_DRAWINGS,
+  ...GENERAL_DRAWINGS,
   ...OSTEOTOMY_DRAWINGS,
+  ...CALIBRATION_DRAWINGS,
 };

@@ -5,6 +5,8 @@ import type { Mark } from "./marks";
 /** A square region of a drawing, centered on (`x`, `y`). */
 export interface Frame extends Point {
   size: number;
+  /** Whether the region holds so many bones that their outlines are drawn thinner. */
+  isDense?: boolean;
 }
 
 export interface Drawing {

@@ -1,6 +1,6 @@
+import { createLine, intersectLines } from "../../../../core/geometry/line";
 import {
   addVectors,
-  computeCrossProduct,
   getVector,
   interpolatePoints,
   normalizeVector,
@@ -11,18 +11,15 @@ import {
 /** A directed line from its first point to its second. */
 export type Segment = readonly [Point, Point];
 
-export type LineRole = "primary" | "secondary" | "reference";
+type LineRole = "primary" | "secondary" | "reference";
 
 export type Mark =
+  | { kind: "point"; position: Point }
   | { kind: "line"; role: LineRole; start: Point; end: Point }
   | { kind: "angle"; vertex: Point; start: Point; end: Point };
 
 /** `extent` is the drawn interval, in which 0 is the start of `segment` and 1 is its end. */
-export function createLine(
-  role: LineRole,
-  segment: Segment,
-  extent: readonly [number, number] = [0, 1],
-): Mark {
+export function markLine(role: LineRole, segment: Segment, extent: readonly [number, number] = [0, 1]): Mark {
   return {
     kind: "line",
     role,
@@ -31,16 +28,21 @@ export function createLine(
   };
 }
 
-/** Returns the sector between the directions of two non-parallel lines, at their intersection. */
-export function createAngle(first: Segment, second: Segment, radius: number): Mark {
-  const firstDirection = getVector(...first);
-  const secondDirection = getVector(...second);
-  const vertex = interpolatePoints(
-    ...first,
-    computeCrossProduct(getVector(first[0], second[0]), secondDirection) /
-      computeCrossProduct(firstDirection, secondDirection),
-  );
-  const getArcPoint = (direction: Point): Point =>
-    addVectors(vertex, scaleVector(normalizeVector(direction), radius));
-  return { kind: "angle", vertex, start: getArcPoint(firstDirection), end: getArcPoint(secondDirection) };
+/** Returns the sector between the directions of two lines, at their intersection. */
+export function markAngle(first: Segment, second: Segment, radius: number): Mark {
+  const vertex = intersectLines(createLine(...first), createLine(...second));
+  if (vertex === null)
+    throw new RangeError(`Segments must not be parallel: ${JSON.stringify({ first, second })}`);
+  const getArcPoint = (segment: Segment): Point =>
+    addVectors(vertex, scaleVector(normalizeVector(getVector(...segment)), radius));
+  return { kind: "angle", vertex, start: getArcPoint(first), end: getArcPoint(second) };
+}
+
+export function markPoints(...positions: Point[]): Mark[] {
+  return positions.map((position) => ({ kind: "point", position }));
+}
+
+/** Returns the segment from `start` to the point at the offset (`x`, `y`) from it. */
+export function createSegment(start: Point, x: number, y: number): Segment {
+  return [start, addVectors(start, { x, y })];
 }

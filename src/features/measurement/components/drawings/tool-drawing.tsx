@@ -34,7 +34,7 @@ export const ToolDrawing = memo(function ToolDrawing({
 
   const activePoint = activeLandmark ? drawing.landmarks[activeLandmark] : undefined;
   const frame = selectFrame(drawing, activePoint);
-  const paths = buildDrawingPaths(drawing, activePoint, { palette, unitsPerPoint: frame.size / size });
+  const paths = buildDrawingPaths(drawing, activePoint, palette, size);
   const isMirrored =
     (drawing.mirroredBy === "side" && side === "L") ||
     (drawing.mirroredBy === "anteriorDirection" && anteriorDirection === "left");
