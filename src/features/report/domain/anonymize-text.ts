@@ -13,10 +13,12 @@ export const PLACEHOLDER = "[…]";
 
 export type PatientIdentifiers = Pick<Case, "initials" | "age">;
 
-export interface TextSegment {
+interface TextSegment {
   text: string;
   isNearMatch: boolean;
 }
+
+export type TextSplitter = (text: string) => TextSegment[];
 
 function listInitialsPatterns(initials: string | null, ignoresCase: boolean): RegExp[] {
   const letters = initials?.normalize("NFC").match(new RegExp(String.raw`[\p{L}\p{N}]\p{M}*`, "gu"));
@@ -68,10 +70,7 @@ export function createTextAnonymizer(
  * Returns a function that splits anonymized text around what may still identify the patient:
  * the initials in another letter case, the age as a bare number, and any other age.
  */
-export function createNearMatchSplitter({
-  initials,
-  age,
-}: PatientIdentifiers): (text: string) => TextSegment[] {
+export function createNearMatchSplitter({ initials, age }: PatientIdentifiers): TextSplitter {
   const patterns = [
     ...listInitialsPatterns(initials, true),
     ...listAgePatterns(ANY_AGE, false),
