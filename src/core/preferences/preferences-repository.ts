@@ -10,6 +10,7 @@ const settingsTable: Table<Preferences & { id: number }> = {
   name: "settings",
   schema: preferencesSchema.extend({ id: z.number() }),
   primaryKey: "id",
+  booleanColumns: ["stylusOnly"],
 };
 
 export async function getPreferences(executor: SqlExecutor): Promise<Preferences> {
