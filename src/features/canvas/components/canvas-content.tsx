@@ -56,6 +56,7 @@ export function CanvasContent(props: CanvasContentProps & LoadedProps): ReactEle
   }, []);
 
   const isDragging = mark !== null;
+  const isPlacing = props.onPlacePoint !== undefined;
   const settledHandles = useFrozenValue(handles, isDragging);
   const savedShapes = useMemo(() => savedGroups.flatMap((group) => group.shapes), [savedGroups]);
   const projection = useMemo(
@@ -68,7 +69,9 @@ export function CanvasContent(props: CanvasContentProps & LoadedProps): ReactEle
     settledHandles,
     cornerSizes,
     projection,
+    image: view.bounds.image,
     isDragging,
+    isPlacing,
   });
   const handleEvent = useCanvasEvents(
     { viewport, view, savedGroups, activeShapes, handles, ...labels },
@@ -135,7 +138,7 @@ export function CanvasContent(props: CanvasContentProps & LoadedProps): ReactEle
         viewport={viewport}
         bounds={view.bounds}
         handles={onDragHandle ? settledHandles : EMPTY_LIST}
-        canPlace={props.onPlacePoint !== undefined}
+        canPlace={isPlacing}
         canDraw={drawing !== undefined}
         onEvent={handleEvent}
       />

@@ -2,7 +2,7 @@ import { memo, useMemo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { GestureDetector, GestureHandlerRootView } from "react-native-gesture-handler";
-import type { CanvasEvent } from "../domain/pointer-machine";
+import type { CanvasEvent } from "../domain/pointer-events";
 import { useCanvasGesture, type GestureOptions } from "../hooks/use-canvas-gesture";
 import { useStylusMode } from "../hooks/use-stylus-mode";
 import type { Viewport } from "../store/viewport";

@@ -60,7 +60,7 @@ export function ImageScene({
     () => ({ transform: { scale, x, y }, bounds, overlayScale }),
     [scale, x, y, bounds, overlayScale],
   );
-  const labels = useMemo(() => layOutLabels(shapes, projection), [shapes, projection]);
+  const labels = useMemo(() => layOutLabels(shapes, image, projection), [shapes, image, projection]);
 
   return (
     <View style={[styles.scene, { width, height }]}>

@@ -5,6 +5,7 @@ import { typography } from "../../../theme/tokens";
 import {
   clampToRect,
   clipSegment,
+  computeOverlapFraction,
   containsPoint,
   createCenteredRect,
   getRectCenter,
@@ -13,6 +14,7 @@ import {
   moveRectInside,
   type Segment,
 } from "./rect-queries";
+import { getImageRect, type ImageSize } from "./scene";
 import type { LabelShape, Shape } from "./shape";
 import type { Projection } from "./shape-paths";
 import { estimateTextWidth, getTextRect } from "./text-metrics";
@@ -28,6 +30,13 @@ export interface PlacedLabel {
   rect: Rect;
 }
 
+interface Surroundings {
+  obstacles: readonly Rect[];
+  lines: readonly Segment[];
+  labels: readonly PlacedLabel[];
+  imageRect: Rect;
+}
+
 export const LABEL_FONT_SIZE = typography.captionStrong.fontSize;
 const LABEL_HEIGHT = 24;
 const LABEL_PADDING = 5;
@@ -35,9 +44,13 @@ const LABEL_GAP = 4;
 const POINT_CLEARANCE = 12;
 
 /** Each cost is in points of leader length. */
-const LEADER_LENGTHS = [26, 48, 76, 110, 150, 200];
+const LEADER_LENGTHS = [30, 52, 80, 112, 150, 200];
 const COVERED_LINE_COST = 60;
-const VERTICAL_DIRECTION_COST = 12;
+const COVERED_IMAGE_COST = 70;
+const CROSSED_LABEL_COST = 80;
+/** A horizontal or vertical leader is easily taken for a joint line or an axis. */
+const DIRECTION_COST = 30;
+const PREFERRED_DIRECTION_SINE = 0.5;
 const DIRECTION_COUNT = 16;
 const DIRECTIONS = Array.from({ length: DIRECTION_COUNT }, (_, index) =>
   rotateVector({ x: 1, y: 0 }, (360 * index) / DIRECTION_COUNT),
@@ -81,12 +94,18 @@ function listShapeLines(shape: Shape, { transform }: Projection): Segment[] {
   return [[convertToScreen(shape.start, transform), convertToScreen(shape.end, transform)]];
 }
 
-/** Returns the cheapest rectangle near `anchor` that intersects none of `obstacles`. */
+function computeCrossingCost(anchor: Point, rect: Rect, { lines, labels }: Surroundings): number {
+  const leader = getLeader({ anchor, rect });
+  const coversLine = lines.some((line) => clipSegment(line, rect) !== null);
+  const crossesLabel = labels.some((label) => clipSegment(leader, label.rect) !== null);
+  return (coversLine ? COVERED_LINE_COST : 0) + (crossesLabel ? CROSSED_LABEL_COST : 0);
+}
+
+/** Returns the cheapest rectangle near `anchor` that intersects no obstacle. */
 function findFreeRect(
   anchor: Point,
   size: Size,
-  obstacles: readonly Rect[],
-  lines: readonly Segment[],
+  surroundings: Surroundings,
   projection: Projection,
 ): Rect | null {
   const { overlayScale } = projection;
@@ -104,12 +123,15 @@ function findFreeRect(
       };
       const rect = moveRectInside(createCenteredRect(center, size), bounds);
       const displacement = computeDistance(center, getRectCenter(rect)) / overlayScale;
-      const baseCost = leaderLength + displacement / 2 + Math.abs(direction.y) * VERTICAL_DIRECTION_COST;
+      const baseCost =
+        leaderLength +
+        displacement / 2 +
+        Math.abs(Math.abs(direction.y) - PREFERRED_DIRECTION_SINE) * DIRECTION_COST +
+        computeOverlapFraction(rect, surroundings.imageRect) * COVERED_IMAGE_COST;
       const paddedRect = expandRect(rect, LABEL_GAP * overlayScale);
       if (baseCost >= minCost || containsPoint(paddedRect, anchor)) continue;
-      if (obstacles.some((obstacle) => intersectsRect(paddedRect, obstacle))) continue;
-      const coversLine = lines.some((line) => clipSegment(line, paddedRect) !== null);
-      const cost = baseCost + (coversLine ? COVERED_LINE_COST : 0);
+      if (surroundings.obstacles.some((obstacle) => intersectsRect(paddedRect, obstacle))) continue;
+      const cost = baseCost + computeCrossingCost(anchor, paddedRect, surroundings);
       if (cost < minCost) {
         bestRect = rect;
         minCost = cost;
@@ -121,22 +143,24 @@ function findFreeRect(
 
 /**
  * Places the labels of `shapes` inside the projection's bounds, clear of each other, of markers and of
- * `reservedRects`, and off the lines where possible. Omits a label whose anchor is out of view or that
- * has no free position.
+ * `reservedRects`, and off the lines and the image where possible. Omits a label whose anchor is out of
+ * view or that has no free position.
  */
 export function layOutLabels(
   shapes: readonly Shape[],
+  image: ImageSize,
   projection: Projection,
   reservedRects: readonly Rect[] = [],
 ): PlacedLabel[] {
   const obstacles = [...reservedRects, ...shapes.flatMap((shape) => listShapeObstacles(shape, projection))];
   const lines = shapes.flatMap((shape) => listShapeLines(shape, projection));
+  const imageRect = convertRectToScreen(getImageRect(image), projection.transform);
   const labels: PlacedLabel[] = [];
   for (const [index, shape] of shapes.filter(isLabel).entries()) {
     const anchor = convertToScreen(shape.anchor, projection.transform);
     if (!containsPoint(expandRect(projection.bounds, POINT_CLEARANCE), anchor)) continue;
     const size = getLabelSize(shape.text, projection.overlayScale);
-    const rect = findFreeRect(anchor, size, obstacles, lines, projection);
+    const rect = findFreeRect(anchor, size, { obstacles, lines, labels, imageRect }, projection);
     if (!rect) continue;
     labels.push({ index, text: shape.text, color: shape.color, anchor, rect });
     obstacles.push(rect);

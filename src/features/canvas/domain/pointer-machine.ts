@@ -4,7 +4,14 @@
  * worklets are not hoisted.
  */
 import type { Point } from "../../../core/geometry/point";
-import type { EditPhase } from "./history";
+import type {
+  CanvasEvent,
+  MarkEvent,
+  Pointer,
+  PointerContext,
+  PointerInput,
+  PointerKind,
+} from "./pointer-events";
 import { containsPoint } from "./rect-queries";
 import type { Handle } from "./scene";
 import {
@@ -12,50 +19,8 @@ import {
   convertToImage,
   convertToScreen,
   moveView,
-  type ViewBounds,
   type ViewTransform,
 } from "./view-transform";
-
-export type PointerKind = "finger" | "stylus" | "mouse";
-
-/** A position in viewport points. */
-export interface Pointer extends Point {
-  id: number;
-}
-
-/** `pointers` holds every pointer in contact after the input. `start` is the first contact of a sequence. */
-export type PointerInput =
-  | { kind: "start"; pointers: Pointer[]; pointerKind: PointerKind }
-  | { kind: "update"; pointers: Pointer[] }
-  | { kind: "hold" }
-  | { kind: "cancel" };
-
-export interface PointerContext {
-  bounds: ViewBounds;
-  transform: ViewTransform;
-  /** The handles that can be dragged. */
-  handles: readonly Handle[];
-  canPlace: boolean;
-  canDraw: boolean;
-  isStylusMode: boolean;
-}
-
-export type MarkTarget = { kind: "placement" } | { kind: "drawing" } | { kind: "handle"; key: string };
-
-/** Positions are in image pixels. `origin` is the position at which the mark started. */
-export interface MarkEvent {
-  kind: "mark";
-  target: MarkTarget;
-  phase: EditPhase;
-  origin: Point;
-  position: Point;
-}
-
-export type CanvasEvent =
-  | MarkEvent
-  | { kind: "tap"; screenPosition: Point; transform: ViewTransform }
-  | { kind: "ignoredTap" }
-  | { kind: "navigationEnd"; transform: ViewTransform };
 
 interface PressedState {
   mode: "pressed";
@@ -70,8 +35,14 @@ interface MarkingState extends Omit<PressedState, "mode"> {
   grabOffset: Point;
 }
 
-export type PointerState =
-  { mode: "idle" } | PressedState | MarkingState | { mode: "navigating"; pointers: Pointer[] };
+interface NavigatingState {
+  mode: "navigating";
+  pointers: Pointer[];
+  /** The stylus or mouse that pans. Other contacts are then ignored. */
+  exclusiveId?: number;
+}
+
+export type PointerState = { mode: "idle" } | PressedState | MarkingState | NavigatingState;
 
 interface Transition {
   state: PointerState;
@@ -146,13 +117,18 @@ function measurePinch(first: Point, second: Point): Point & { span: number } {
   return { x: (first.x + second.x) / 2, y: (first.y + second.y) / 2, span };
 }
 
-function updateNavigation(previous: Pointer[], pointers: Pointer[], context: PointerContext): Transition {
+function updateNavigation(
+  previous: NavigatingState,
+  contacts: Pointer[],
+  context: PointerContext,
+): Transition {
   "worklet";
   const { transform, bounds } = context;
+  const pointers = contacts.filter(({ id }) => id === (previous.exclusiveId ?? id));
   if (pointers.length === 0) return { state: { mode: "idle" }, event: { kind: "navigationEnd", transform } };
 
-  const state: PointerState = { mode: "navigating", pointers };
-  const [first, second = first] = previous.flatMap((source) => {
+  const state = { ...previous, pointers };
+  const [first, second = first] = previous.pointers.flatMap((source) => {
     const destination = pointers.find(({ id }) => id === source.id);
     return destination ? [{ source, destination }] : [];
   });
@@ -195,7 +171,9 @@ function updatePress(state: PressedState, pointers: Pointer[], context: PointerC
   if (Math.hypot(pointer.x - start.x, pointer.y - start.y) < DRAG_THRESHOLDS[pointerKind]) return { state };
 
   const marking = canMark(state, context) ? startDrag(state, context) : null;
-  return marking ? updateMark(marking, pointers, context) : updateNavigation([start], pointers, context);
+  if (marking) return updateMark(marking, pointers, context);
+  const exclusiveId = pointerKind === "finger" ? undefined : start.id;
+  return updateNavigation({ mode: "navigating", pointers: [start], exclusiveId }, pointers, context);
 }
 
 function holdPress(state: PressedState, context: PointerContext): Transition {
@@ -229,5 +207,5 @@ export function reducePointerInput(
   }
   if (state.mode === "pressed") return updatePress(state, pointers, context);
   if (state.mode === "marking") return updateMark(state, pointers, context);
-  return state.mode === "navigating" ? updateNavigation(state.pointers, pointers, context) : { state };
+  return state.mode === "navigating" ? updateNavigation(state, pointers, context) : { state };
 }

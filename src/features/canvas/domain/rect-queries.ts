@@ -18,6 +18,13 @@ export function intersectsRect(first: Rect, second: Rect): boolean {
   );
 }
 
+/** Returns the fraction of the area of `rect` that lies inside `other`. */
+export function computeOverlapFraction(rect: Rect, other: Rect): number {
+  const width = Math.min(rect.x + rect.width, other.x + other.width) - Math.max(rect.x, other.x);
+  const height = Math.min(rect.y + rect.height, other.y + other.height) - Math.max(rect.y, other.y);
+  return (Math.max(width, 0) * Math.max(height, 0)) / (rect.width * rect.height);
+}
+
 export function createCenteredRect(center: Point, { width, height }: Size): Rect {
   return { x: center.x - width / 2, y: center.y - height / 2, width, height };
 }

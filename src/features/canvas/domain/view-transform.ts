@@ -42,10 +42,20 @@ export function clampScale(scale: number, { image, viewport }: ViewBounds): numb
   return clampNumber(scale, fitScale * MIN_FIT_RATIO, Math.max(MAX_SCALE, fitScale * MAX_FIT_RATIO));
 }
 
-/**
- * Multiplies the scale by `zoomFactor` and moves the image point under `source` to `destination`.
- * Each edge of the image stops at the viewport's center, so the image cannot leave the viewport.
- */
+/** Stops each edge of the image at the viewport's center, so that the image cannot leave the viewport. */
+function clampOffset(
+  offset: number,
+  previousOffset: number,
+  imageLength: number,
+  viewportLength: number,
+): number {
+  "worklet";
+  const center = viewportLength / 2;
+  // A viewport that has shrunk can leave `previousOffset` beyond the limit, and the image must not jump.
+  return clampNumber(offset, center - imageLength, Math.max(center, previousOffset));
+}
+
+/** Multiplies the scale by `zoomFactor` and moves the image point under `source` to `destination`. */
 export function moveView(
   transform: ViewTransform,
   source: Point,
@@ -57,13 +67,27 @@ export function moveView(
   const { image, viewport } = bounds;
   const scale = zoomFactor === 1 ? transform.scale : clampScale(transform.scale * zoomFactor, bounds);
   const anchor = convertToImage(source, transform);
-  const maxX = viewport.width / 2;
-  const maxY = viewport.height / 2;
   return {
     scale,
-    x: clampNumber(destination.x - anchor.x * scale, maxX - image.widthPx * scale, maxX),
-    y: clampNumber(destination.y - anchor.y * scale, maxY - image.heightPx * scale, maxY),
+    x: clampOffset(destination.x - anchor.x * scale, transform.x, image.widthPx * scale, viewport.width),
+    y: clampOffset(destination.y - anchor.y * scale, transform.y, image.heightPx * scale, viewport.height),
   };
+}
+
+export function isSameView(first: ViewTransform, second: ViewTransform): boolean {
+  "worklet";
+  return first.scale === second.scale && first.x === second.x && first.y === second.y;
+}
+
+/** Applies to `transform` the on-screen motion that turns `before` into `after`. */
+export function followView(
+  transform: ViewTransform,
+  before: ViewTransform,
+  after: ViewTransform,
+): ViewTransform {
+  "worklet";
+  const origin = convertToScreen(convertToImage(transform, before), after);
+  return { scale: (transform.scale * after.scale) / before.scale, ...origin };
 }
 
 export function computeFitScale(region: Size, viewport: Size): number {

@@ -2,15 +2,14 @@ import { useLayoutEffect, useMemo } from "react";
 import { PointerType, usePanGesture, type GestureTouchEvent } from "react-native-gesture-handler";
 import { useSharedValue } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
-import {
-  reducePointerInput,
-  type CanvasEvent,
-  type Pointer,
-  type PointerContext,
-  type PointerInput,
-  type PointerKind,
-  type PointerState,
-} from "../domain/pointer-machine";
+import type {
+  CanvasEvent,
+  Pointer,
+  PointerContext,
+  PointerInput,
+  PointerKind,
+} from "../domain/pointer-events";
+import { reducePointerInput, type PointerState } from "../domain/pointer-machine";
 import { recordStylusContact } from "../store/stylus-store";
 import type { Viewport } from "../store/viewport";
 

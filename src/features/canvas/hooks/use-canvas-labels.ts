@@ -1,7 +1,7 @@
 import { useMemo } from "react";
 import { listCornerRects, type CornerSizes } from "../domain/corner-layout";
 import { getPointObstacle, layOutLabels, updateLabels, type PlacedLabel } from "../domain/label-layout";
-import type { Handle } from "../domain/scene";
+import type { Handle, ImageSize } from "../domain/scene";
 import type { Shape } from "../domain/shape";
 import type { Projection } from "../domain/shape-paths";
 import { useFrozenValue } from "./use-frozen-value";
@@ -13,7 +13,10 @@ interface LabelInputs {
   settledHandles: readonly Handle[];
   cornerSizes: CornerSizes;
   projection: Projection;
+  image: ImageSize;
   isDragging: boolean;
+  /** Hides the saved labels, which could cover the next landmark. */
+  isPlacing: boolean;
 }
 
 /**
@@ -21,7 +24,8 @@ interface LabelInputs {
  * its position, so that its value is easy to read and a move costs no layout.
  */
 export function useCanvasLabels(inputs: LabelInputs): Record<"activeLabels" | "savedLabels", PlacedLabel[]> {
-  const { savedShapes, activeShapes, settledHandles, cornerSizes, projection, isDragging } = inputs;
+  const { savedShapes, activeShapes, settledHandles, cornerSizes, image, projection, isDragging, isPlacing } =
+    inputs;
   const settledShapes = useFrozenValue(activeShapes, isDragging);
 
   const labels = useMemo(() => {
@@ -29,11 +33,13 @@ export function useCanvasLabels(inputs: LabelInputs): Record<"activeLabels" | "s
       ...listCornerRects(cornerSizes, projection.bounds),
       ...settledHandles.map(({ position }) => getPointObstacle(position, projection)),
     ];
-    const activeLabels = layOutLabels(settledShapes, projection, reservedRects);
+    const activeLabels = layOutLabels(settledShapes, image, projection, reservedRects);
     const activeRects = activeLabels.map(({ rect }) => rect);
-    const savedLabels = layOutLabels(savedShapes, projection, [...reservedRects, ...activeRects]);
+    const savedLabels = isPlacing
+      ? []
+      : layOutLabels(savedShapes, image, projection, [...reservedRects, ...activeRects]);
     return { activeLabels, savedLabels };
-  }, [savedShapes, settledShapes, settledHandles, cornerSizes, projection]);
+  }, [savedShapes, settledShapes, settledHandles, cornerSizes, image, projection, isPlacing]);
 
   if (settledShapes === activeShapes) return labels;
   return { ...labels, activeLabels: updateLabels(labels.activeLabels, activeShapes, projection) };

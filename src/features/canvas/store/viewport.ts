@@ -1,5 +1,6 @@
 import { Easing, makeMutable, ReduceMotion, withTiming, type SharedValue } from "react-native-reanimated";
 import { createStore, type StoreApi } from "zustand";
+import { shallow } from "zustand/shallow";
 import type { Point } from "../../../core/geometry/point";
 import type { Rect } from "../../../core/geometry/rect";
 import { durationsMs } from "../../../theme/tokens";
@@ -47,6 +48,8 @@ const ANIMATION = {
   reduceMotion: ReduceMotion.System,
 };
 const WHEEL_SETTLE_DELAY_MS = 90;
+/** In points. Prompts that differ by a line or two must not move the image between two taps. */
+const MAX_UNUSED_HEIGHT = 48;
 
 function fitRegion(region: Rect, bounds: ViewBounds): ViewTransform {
   return centerRegion(region, clampScale(computeFitScale(region, bounds.viewport), bounds), bounds.viewport);
@@ -58,6 +61,16 @@ function fitWholeImage(bounds: ViewBounds): ViewTransform {
 
 function createPointTarget({ x, y }: Point, scale: number): ViewTarget {
   return ({ viewport }) => centerRegion({ x, y, width: 0, height: 0 }, scale, viewport);
+}
+
+function isSlightlyTaller(bounds: ViewBounds, reference: ViewBounds): boolean {
+  const extraHeight = bounds.viewport.height - reference.viewport.height;
+  return (
+    shallow(bounds.image, reference.image) &&
+    bounds.viewport.width === reference.viewport.width &&
+    extraHeight >= 0 &&
+    extraHeight <= MAX_UNUSED_HEIGHT
+  );
 }
 
 /** Keeps the image still when only the height changes, and keeps its center otherwise. */
@@ -73,6 +86,7 @@ export function createViewport(): Viewport {
   const isTouched = makeMutable(false);
   const settledView = createStore<SettledView | null>(() => null);
   let target: ViewTarget | null = fitWholeImage;
+  let targetBounds: ViewBounds | null = null;
   let wheelTransform: ViewTransform | null = null;
   let wheelTimeoutId: ReturnType<typeof setTimeout> | undefined;
 
@@ -87,22 +101,29 @@ export function createViewport(): Viewport {
     settleView(view);
   }
 
+  function showTarget(viewTarget: ViewTarget, bounds: ViewBounds, isAnimated: boolean): void {
+    targetBounds = bounds;
+    showView({ bounds, transform: viewTarget(bounds) }, isAnimated);
+  }
+
   function setTarget(nextTarget: ViewTarget): void {
     target = nextTarget;
     const bounds = settledView.getState()?.bounds;
-    if (bounds) showView({ bounds, transform: nextTarget(bounds) }, true);
+    if (bounds) showTarget(nextTarget, bounds, true);
   }
 
   function endNavigation(transform: ViewTransform): void {
     target = null;
+    targetBounds = null;
     const bounds = settledView.getState()?.bounds;
     if (bounds) settleView({ bounds, transform });
   }
 
   function setBounds(bounds: ViewBounds): void {
     const view = settledView.getState();
-    if (view && isTouched.get()) settleView({ bounds, transform: view.transform });
-    else if (target) showView({ bounds, transform: target(bounds) }, view !== null);
+    const isTargetInView = targetBounds !== null && isSlightlyTaller(bounds, targetBounds);
+    if (view && (isTouched.get() || isTargetInView)) settleView({ bounds, transform: view.transform });
+    else if (target) showTarget(target, bounds, view !== null);
     else if (view) showView({ bounds, transform: resizeView(view, bounds) }, false);
   }
 
