@@ -1,11 +1,12 @@
 import { addDays } from "date-fns/addDays";
 import type { TFunction } from "i18next";
-import { fitCircle } from "../../../core/geometry/circle";
 import { convertToCalendarDate } from "../../../core/i18n/calendar-date";
+import { computePxPerMm } from "../../calibration/domain/calibration-scale";
 import type { Case } from "../../cases/domain/case";
 import type { Findings } from "../../cases/domain/findings";
 import type { FollowUp } from "../../follow-ups/domain/follow-up";
 import { getImagePaths, type CaseImage } from "../../images/domain/case-image";
+import type { Calibration } from "../../images/domain/image-calibration";
 import { recomputeMeasurement } from "../../measurement/domain/compute-measurement";
 import { createDraft } from "../../measurement/domain/draft";
 import type { Measurement } from "../../measurement/domain/measurement";
@@ -52,10 +53,11 @@ function getEventDate(event: keyof typeof DAY_OFFSETS, { currentTime }: SampleSo
 async function buildMeasuredImage(stage: "preop" | "postop", context: SampleContext): Promise<MeasuredImage> {
   const { t, createId, caseId, createdAt } = context;
   const radiograph = manifest[stage];
-  const { ballRimPoints: rimPoints, ballDiameterMm: diameterMm } = radiograph;
-  const ball = fitCircle(rimPoints);
-  if (ball === null) throw new Error(`ballRimPoints define no circle: stage=${stage}`);
-
+  const calibration: Calibration = {
+    source: "ball",
+    rimPoints: radiograph.ballRimPoints,
+    diameterMm: radiograph.ballDiameterMm,
+  };
   const imageId = await createId();
   const image: CaseImage = {
     id: imageId,
@@ -64,8 +66,8 @@ async function buildMeasuredImage(stage: "preop" | "postop", context: SampleCont
     ...getImagePaths(imageId),
     widthPx: radiograph.widthPx,
     heightPx: radiograph.heightPx,
-    pxPerMm: (2 * ball.radius) / diameterMm,
-    calibration: { source: "ball", rimPoints, diameterMm },
+    pxPerMm: computePxPerMm(calibration),
+    calibration,
     detectorPxPerMm: null,
     verticalOffsetDeg: 0,
     verticalLine: null,

@@ -1,6 +1,6 @@
 import { buildContourPath, formatPathPoint } from "../../../../core/geometry/contour";
 import { computeCrossProduct, computeDistance, getVector, type Point } from "../../../../core/geometry/point";
-import type { Palette } from "../../../../theme/tokens";
+import { overlayColors, type Palette } from "../../../../theme/tokens";
 import type { AnatomyPart } from "./anatomy/anatomy-part";
 import { selectFrame, type Drawing } from "./drawing";
 import type { Mark } from "./marks";
@@ -29,7 +29,8 @@ function buildAnatomyPath(
 ): DrawingPath {
   return {
     d: contours.map((contour) => buildContourPath(contour, kind !== "detail")).join(""),
-    fill: { bone: palette.primaryTint, contextBone: palette.card, detail: "none" }[kind],
+    fill: kind === "detail" ? "none" : palette.primaryTint,
+    fillOpacity: kind === "bone" ? 1 : 0.4,
     stroke: palette.textSecondary,
     strokeOpacity: kind === "bone" ? 1 : 0.5,
     strokeWidth: (kind === "bone" ? 1 : 0.8) * outlineWidth,
@@ -47,7 +48,12 @@ function buildMarkPaths(mark: Mark, { palette, unitsPerPoint }: PathStyle): Draw
       {
         d: `M${start}L${end}`,
         fill: "none",
-        stroke: { primary: palette.primary, secondary: palette.success, reference: palette.text }[mark.role],
+        stroke: {
+          primary: palette.primary,
+          secondary: palette.success,
+          cut: overlayColors.cut,
+          reference: palette.text,
+        }[mark.role],
         strokeWidth: (isReference ? 0.9 : 1.5) * unitsPerPoint,
         strokeDasharray: isReference ? [2 * unitsPerPoint, 2.5 * unitsPerPoint] : undefined,
       },
@@ -99,7 +105,7 @@ export function buildDrawingPaths(
     return [...anatomyPaths, ...drawing.marks.flatMap((mark) => buildMarkPaths(mark, style))];
   }
   const guidePaths = drawing.marks
-    .filter((mark) => mark.kind === "line")
+    .filter((mark) => mark.kind === "line" && mark.role !== "reference")
     .flatMap((mark) => buildMarkPaths(mark, style))
     .map((path) => ({ ...path, strokeOpacity: 0.6, strokeWidth: style.unitsPerPoint }));
   return [...anatomyPaths, ...guidePaths, ...buildHighlightPaths(activePoint, style)];

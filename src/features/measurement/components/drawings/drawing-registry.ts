@@ -8,8 +8,7 @@ import { SAGITTAL_LIMB_DRAWINGS } from "./tools/sagittal-limb-drawings";
 import { SPINE_DRAWINGS } from "./tools/spine-drawings";
 import { UPPER_LIMB_DRAWINGS } from "./tools/upper-limb-drawings";
 
-/** Keyed by tool key. The planner's cuts and the calibration methods have keys of their own. */
-export const DRAWINGS: Readonly<Record<string, Drawing>> = {
+const drawingsByKey = {
   ...CORONAL_LIMB_DRAWINGS,
   ...SAGITTAL_LIMB_DRAWINGS,
   ...SPINE_DRAWINGS,
@@ -20,3 +19,8 @@ export const DRAWINGS: Readonly<Record<string, Drawing>> = {
   ...OSTEOTOMY_DRAWINGS,
   ...CALIBRATION_DRAWINGS,
 };
+
+/** A tool key, a cut of the planner or a calibration method. */
+export type DrawingKey = keyof typeof drawingsByKey;
+
+export const DRAWINGS: Readonly<Record<string, Drawing>> = drawingsByKey;

@@ -11,7 +11,7 @@ import {
 /** A directed line from its first point to its second. */
 export type Segment = readonly [Point, Point];
 
-type LineRole = "primary" | "secondary" | "reference";
+type LineRole = "primary" | "secondary" | "cut" | "reference";
 
 export type Mark =
   | { kind: "point"; position: Point }

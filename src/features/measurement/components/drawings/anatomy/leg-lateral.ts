@@ -1,5 +1,5 @@
 import { rotatePoint } from "../../../../../core/geometry/angle";
-import type { Point } from "../../../../../core/geometry/point";
+import { addVectors, type Point } from "../../../../../core/geometry/point";
 import {
   createBone,
   createCircle,
@@ -16,10 +16,15 @@ const FLEXION_AXIS = { x: -10, y: -25 };
 export const EXTENDED_HIP_CENTER = { x: 4, y: -230 };
 export const LATERAL_ANKLE_CENTER = { x: 6, y: 200 };
 
+const HIP_BONE = createContextBone(
+  `23,-16! 27,-32 24,-46 34,-66 22,-100 -20,-112 -62,-92 -70,-62 -52,-54 -34,-46 -31,-22 -39,2! -35,12
+   -44,32 -38,48 -22,46 -14,20! -24,2 -18,-16 2,-24.5`,
+);
+
 const FEMUR = [
   createBone(
-    `16,-216 15,-200 19,-175 21,-130 20,-80 21,-58 27,-42 29,-26 22,-11 6,-4.5 -12,-4 -27,-10 -35,-23
-     -32,-37 -21,-44 -14,-55 -10,-80 -7,-130 -8,-168 -14,-184 -20,-204 -17,-220 -6,-224`,
+    `15,-220 12,-203 17,-178 21,-130 20,-80 21,-58 27,-42 29,-26 22,-11 6,-4.5 -12,-4 -27,-10 -35,-23
+     -32,-37 -21,-44 -14,-55 -10,-80 -7,-130 -8,-160 -17,-174 -15,-185 -23,-203 -22,-219 -10,-222`,
   ),
   createCircle("bone", EXTENDED_HIP_CENTER, 20),
   createDetail("-19,-43 -8,-31 7,-19 16,-23 22,-38"),
@@ -42,7 +47,9 @@ export function flexFemoralPoint(point: Point, flexionDeg: number): Point {
 }
 
 export function buildLateralLeg(flexionDeg: number): AnatomyPart[] {
+  const hipCenter = flexFemoralPoint(EXTENDED_HIP_CENTER, flexionDeg);
   return [
+    ...transformParts([HIP_BONE], (point) => addVectors(hipCenter, point)),
     ...transformParts(FEMUR, (point) => flexFemoralPoint(point, flexionDeg)),
     PATELLA,
     ...LOWER_LEG,

@@ -1,7 +1,14 @@
 import { rotateVector } from "../../../../../core/geometry/angle";
 import { transformContour } from "../../../../../core/geometry/contour";
-import { addVectors, type Point } from "../../../../../core/geometry/point";
-import { createBone, createCircle, createContextBone, createDetail, type AnatomyPart } from "./anatomy-part";
+import { addVectors, scaleVector, type Point } from "../../../../../core/geometry/point";
+import {
+  createBone,
+  createCircle,
+  createContextBone,
+  createDetail,
+  transformParts,
+  type AnatomyPart,
+} from "./anatomy-part";
 
 interface Vertebra {
   center: Point;
@@ -22,8 +29,8 @@ const ORIGIN = { x: 0, y: 0 };
 const LEVEL_HEIGHT = 36;
 const SCALE_PER_LEVEL = 0.968;
 
-function placeTemplatePoint({ center, tiltDeg, scale }: Vertebra, { x, y }: Point): Point {
-  return addVectors(center, rotateVector({ x: x * scale, y: y * scale }, tiltDeg));
+function placeTemplatePoint({ center, tiltDeg, scale }: Vertebra, point: Point): Point {
+  return addVectors(center, rotateVector(scaleVector(point, scale), tiltDeg));
 }
 
 /** Stacks copies of `template` on `lowestDisc`. `tiltsDeg` lists the levels from caudal to cranial. */
@@ -111,8 +118,8 @@ export const SACRUM_AND_HIPS_LATERAL = [
   createDetail("-7,28 -19,16 -29,5", "-26,42 -36,35 -46,28", "-39,60 -48,57 -57,55", "-45,81 -58,82"),
   createContextBone("-51,106 -42,104 -37,116 -28,127 -40,123"),
   createContextBone("9,116! 0,130 -2,146 5,170 6,260! 34,260! 34,165 33,140 36,116!"),
-  createCircle("contextBone", FEMORAL_HEAD_CENTERS.far, 22),
   createCircle("bone", FEMORAL_HEAD_CENTERS.near, 22),
+  createCircle("contextBone", FEMORAL_HEAD_CENTERS.far, 22),
 ];
 
 /** A curve convex to the image right, whose end vertebrae are T7 and T11. */
@@ -131,3 +138,37 @@ export const SPINE_FRONTAL = buildSpine([TRANSVERSE_PROCESSES, BODY], ORIGIN, {
   ...{ T12: 21, T11: 24, T10: 22, T9: 16, T8: 9, T7: 2, T6: -3, T5: -5, T4: -4, T3: 0, T2: 3, T1: 4 },
   ...{ C7: 3, C6: 1, C5: 0 },
 });
+
+/** The size of each rib relative to its template. Ribs let the reader identify C7, T1, T12 and L1. */
+const RIB_SCALES = {
+  T1: 0.52,
+  T2: 0.76,
+  T3: 0.9,
+  T4: 0.98,
+  T5: 1,
+  T6: 1,
+  T7: 1,
+  T8: 0.98,
+  T9: 0.93,
+  T10: 0.85,
+  T11: 0.66,
+  T12: 0.45,
+};
+
+type ThoracicLevel = keyof typeof RIB_SCALES;
+
+function buildRibs(spine: Spine<ThoracicLevel>, template: AnatomyPart): AnatomyPart {
+  const ribs = Object.entries(RIB_SCALES).flatMap(([level, scale]) =>
+    transformParts([template], (point) =>
+      addVectors(spine.getPoint(level as ThoracicLevel), scaleVector(point, scale)),
+    ),
+  );
+  return { kind: template.kind, contours: ribs.flatMap((rib) => rib.contours) };
+}
+
+export const RIBS_FRONTAL = buildRibs(
+  SPINE_FRONTAL,
+  createDetail("-16,-3 -52,-8 -98,8 -122,42", "16,-3 52,-8 98,8 122,42"),
+);
+
+export const RIBS_LATERAL = buildRibs(SPINE_LATERAL, createDetail("8,0 50,24 96,52 132,64"));

@@ -85,7 +85,7 @@ export const FOOT_DRAWINGS = {
   kiteAngle: {
     anatomy: FOOT_DORSOPLANTAR,
     mirroredBy: "side",
-    frame: { x: 2, y: 8, size: 156 },
+    frame: { x: 2, y: 16, size: 136 },
     landmarks: {
       talusProximal: talarAxis[0],
       talusDistal: talarAxis[1],
@@ -102,6 +102,7 @@ export const FOOT_DRAWINGS = {
     anatomy: FOOT_DORSOPLANTAR,
     mirroredBy: "side",
     frame: { x: 2, y: -110, size: 146 },
+    detailFrames: [{ x: -6, y: -108, size: 124 }],
     landmarks: {
       phalanxProximal: phalanxAxis[0],
       phalanxDistal: phalanxAxis[1],

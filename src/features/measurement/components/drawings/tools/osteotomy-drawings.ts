@@ -1,7 +1,7 @@
 import type { Point } from "../../../../../core/geometry/point";
 import { LEG_FRONTAL } from "../anatomy/leg-frontal";
 import type { Drawing } from "../drawing";
-import { markLine } from "../marks";
+import { markLine, markPoints } from "../marks";
 
 function createCutDrawing(hinge: Point, cutEnd: Point): Drawing {
   return {
@@ -9,7 +9,7 @@ function createCutDrawing(hinge: Point, cutEnd: Point): Drawing {
     mirroredBy: "side",
     frame: { x: 0, y: hinge.y, size: 124 },
     landmarks: { hinge, cutEnd },
-    marks: [markLine("primary", [hinge, cutEnd])],
+    marks: [markLine("cut", [hinge, cutEnd]), ...markPoints(hinge)],
   };
 }
 

@@ -4,6 +4,8 @@ import { ADULT_PELVIS } from "../anatomy/pelvis";
 import {
   CORNERS,
   FEMORAL_HEAD_CENTERS,
+  RIBS_FRONTAL,
+  RIBS_LATERAL,
   SACRUM_AND_HIPS_LATERAL,
   SCOLIOTIC_CURVE,
   SPINE_FRONTAL,
@@ -48,17 +50,18 @@ const slopeMarks = [
   markLine("secondary", sacralEndplate, [0, 1.85]),
 ];
 
-const PELVIS_FRAME = { x: -2, y: 44, size: 184 };
+const PELVIS_FRAME = { x: -2, y: 48, size: 188 };
 const SACRUM_FRAME = { x: 0, y: 2, size: 140 };
 
 const pelvisView = {
-  anatomy: [...SPINE_LATERAL.anatomy, ...SACRUM_AND_HIPS_LATERAL],
+  anatomy: [RIBS_LATERAL, ...SPINE_LATERAL.anatomy, ...SACRUM_AND_HIPS_LATERAL],
   mirroredBy: "anteriorDirection",
   frame: PELVIS_FRAME,
   detailFrames: [
     SACRUM_FRAME,
-    PELVIS_FRAME,
-    { ...SPINE_LATERAL.getPoint("T1"), size: 170, isDense: true },
+    { x: 4, y: 66, size: 180 },
+    { ...getMidpoint(c7Center, t1Center), size: 110 },
+    { ...t4Anterior, size: 130 },
     { ...l1Posterior, size: 150 },
   ],
   landmarks: {
@@ -88,12 +91,13 @@ export const SPINE_DRAWINGS = {
   coronalBalance: {
     anatomy: [
       ...transformParts(ADULT_PELVIS, ({ x, y }) => ({ x: 0.85 * x, y: 0.85 * (y + 122) })),
+      RIBS_FRONTAL,
       ...SPINE_FRONTAL.anatomy,
     ],
     mirroredBy: null,
     frame: { x: 10, y: -205, size: 640, isDense: true },
     detailFrames: [
-      { x: frontalC7Center.x, y: frontalC7Center.y + 12, size: 130 },
+      { x: frontalC7Center.x, y: frontalC7Center.y + 26, size: 150 },
       { x: 0, y: 20, size: 230, isDense: true },
     ],
     landmarks: { c7Center: frontalC7Center, s1Center },
