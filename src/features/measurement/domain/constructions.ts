@@ -84,6 +84,8 @@ export function constructAngle({
   vertex = findVertex(from, to),
   armLength = ARM_FRACTION * Math.min(computeLineLength(from), computeLineLength(to)),
 }: AngleInput): Construction {
+  // A derived line, such as one to a midpoint, can have no length although its landmarks are apart.
+  if (computeLineLength(from) === 0 || computeLineLength(to) === 0) return { value: NaN, shapes: [] };
   const startDirection = getLineVector(from);
   const sweepDeg = computeSignedAngle(startDirection, getLineVector(to));
   const screenRadius = Math.abs(sweepDeg) < NARROW_ANGLE_DEG ? NARROW_ARC_RADIUS : ARC_RADIUS;

@@ -1,6 +1,6 @@
 import type measurementMessages from "../../../core/i18n/locales/en/measurement.json";
 import { getLineVector } from "../../../core/geometry/line";
-import type { Point } from "../../../core/geometry/point";
+import { computeDotProduct, type Point } from "../../../core/geometry/point";
 import { roundToDecimals } from "../../../core/i18n/formatter";
 import { computeMeasurement, getMeasurementInput, type ImageGeometry } from "./compute-measurement";
 import { hasSide } from "./draft";
@@ -57,8 +57,11 @@ function checkUpright({
 }: CheckInput): DraftIssue | null {
   if (!uprightCheck || draft.options.superiorDirection) return null;
   const line = findLine(landmarks, uprightCheck.line);
-  if (line === null || getNearestAxis(getLineVector(line), orientation) === uprightCheck.expected)
-    return null;
+  if (line === null) return null;
+  const vector = getLineVector(line);
+  const isUpsideDown =
+    uprightCheck.expected === "vertical" && computeDotProduct(vector, orientation.down) < 0;
+  if (getNearestAxis(vector, orientation) === uprightCheck.expected && !isUpsideDown) return null;
   return {
     key: "unknownSuperior",
     fixes: SUPERIOR_DIRECTIONS.map((superiorDirection) => ({

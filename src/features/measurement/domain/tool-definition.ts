@@ -25,7 +25,7 @@ export type Landmarks<Key extends LandmarkKey = never> = Record<Key, Point> &
 
 /** A value and the figure that shows it. Both come from the same vectors, so they cannot disagree. */
 export interface Construction {
-  /** Lengths are in image pixels. */
+  /** Lengths are in image pixels. NaN when the landmarks define no value. */
   value: number;
   shapes: readonly Shape[];
   /** Absent for a value that has no label on the image. */
@@ -76,7 +76,7 @@ export interface ToolDefinition {
   /** Whether the tool offers end vertebrae and the supplement. */
   isSpinalCurve?: boolean;
   sideCheck?: SideCheck;
-  /** A line that is nearer to `expected` than to the other axis on an upright image. */
+  /** A line that is nearer to `expected` than to the other axis on an upright image. A vertical one runs down. */
   uprightCheck?: { line: LandmarkPair; expected: "vertical" | "horizontal" };
   /** Each pair is a posterior corner, then an anterior one. Both endplates face the same way. */
   endplates?: { upper: LandmarkPair; lower: LandmarkPair };
