@@ -11,6 +11,8 @@ const TOUCH_CALLBACKS = {
   cancel: { name: "onTouchesCancel", eventType: 4 },
 } as const;
 
+const UPRIGHT_STYLUS = { tiltX: 0, tiltY: 0, azimuthAngle: 0, altitudeAngle: Math.PI / 2, pressure: 1 };
+
 /** Lays the canvas out at the size of `image`. Viewport points then equal image pixels until the view changes. */
 export async function layOutCanvas({ widthPx, heightPx }: ImageSize): Promise<void> {
   const layout = { x: 0, y: 0, width: widthPx, height: heightPx };
@@ -24,7 +26,8 @@ export async function fireCanvasTouch(
   { x, y }: Point,
   pointerType: PointerType = PointerType.TOUCH,
 ): Promise<void> {
-  const touches = [{ id: 0, x, y, absoluteX: x, absoluteY: y }];
+  const position = { x, y, absoluteX: x, absoluteY: y };
+  const touches = [{ id: 0, ...position }];
   const { handlerTag, config } = getByGestureTestId("canvas-gesture") as PanGesture;
   const { name, eventType } = TOUCH_CALLBACKS[phase];
   await act(async () => {
@@ -32,11 +35,14 @@ export async function fireCanvasTouch(
       handlerTag,
       state: State.BEGAN,
       eventType,
-      pointerType,
+      // Android sets the pointer type only after it has sent the first touch event.
+      pointerType: phase === "down" ? PointerType.OTHER : pointerType,
       numberOfTouches: touches.length,
       allTouches: touches,
       changedTouches: touches,
     });
+    if (phase === "down")
+      config.onBegin?.({ handlerTag, pointerType, numberOfPointers: 1, ...position, stylusData: UPRIGHT_STYLUS });
   });
 }
 

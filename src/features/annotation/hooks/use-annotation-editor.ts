@@ -26,7 +26,7 @@ interface EditorOptions {
   image: Pick<CaseImage, "id" | "widthPx" | "heightPx">;
   annotations: readonly Annotation[];
   /** Called once per user action: a drag in progress stays inside the editor. */
-  onChange: (annotations: Annotation[], phase: EditPhase) => void;
+  onChange: (annotations: Annotation[]) => void;
 }
 
 /** The text being typed. `position` is null for the selected annotation's text. */
@@ -87,7 +87,7 @@ export function useAnnotationEditor({ image, annotations, onChange }: EditorOpti
 
   // The list can change while the id is being generated.
   const appendAnnotation = useStableCallback((annotation: Annotation) =>
-    onChange([...annotations, annotation], "end"),
+    onChange([...annotations, annotation]),
   );
 
   function addAnnotation(content: Omit<AnnotationContent, keyof AnnotationStyle>): void {
@@ -101,7 +101,7 @@ export function useAnnotationEditor({ image, annotations, onChange }: EditorOpti
   function updateSelected(changes: Partial<Annotation>): void {
     if (!selected) return;
     const updated = { ...selected, ...changes };
-    if (!shallow(updated, selected)) onChange(replaceAnnotation(annotations, updated), "end");
+    if (!shallow(updated, selected)) onChange(replaceAnnotation(annotations, updated));
   }
 
   function selectTool(nextTool: AnnotationTool): void {
@@ -130,9 +130,7 @@ export function useAnnotationEditor({ image, annotations, onChange }: EditorOpti
   function deleteSelected(): void {
     if (selected)
       onChange(
-        annotations.filter((annotation) => annotation !== selected),
-        "end",
-      );
+        annotations.filter((annotation) => annotation !== selected));
     setSelectedId(null);
   }
 

@@ -17,7 +17,7 @@ export type GestureOptions = Omit<PointerContext, "transform">;
 
 const HOLD_DELAY_MS = 350;
 
-function getPointerKind({ pointerType }: GestureTouchEvent): PointerKind {
+function getPointerKind(pointerType: PointerType): PointerKind {
   "worklet";
   if (pointerType === PointerType.STYLUS) return "stylus";
   return pointerType === PointerType.MOUSE ? "mouse" : "finger";
@@ -56,10 +56,7 @@ export function useCanvasGesture(
 
     function startSequence(event: GestureTouchEvent): void {
       "worklet";
-      // The platforms report a reliable pointer type only for the first contact.
-      const pointerKind = getPointerKind(event);
-      if (pointerKind === "stylus") scheduleOnRN(recordStylusContact);
-      dispatchInput({ kind: "start", pointers: listPointers(event), pointerKind });
+      dispatchInput({ kind: "start", pointers: listPointers(event), pointerKind: "finger" });
 
       const sequenceNumber = sequenceCount.get() + 1;
       sequenceCount.set(sequenceNumber);
@@ -74,6 +71,14 @@ export function useCanvasGesture(
         "worklet";
         if (event.allTouches.length === event.changedTouches.length) startSequence(event);
         else dispatchInput({ kind: "update", pointers: listPointers(event) });
+      },
+      // Follows the first `onTouchesDown`, whose pointer type is still the previous gesture's on Android.
+      onBegin: (event: { pointerType: PointerType }) => {
+        "worklet";
+        const state = pointerState.get();
+        const pointerKind = getPointerKind(event.pointerType);
+        if (pointerKind === "stylus") scheduleOnRN(recordStylusContact);
+        if (state.mode === "pressed") dispatchInput({ kind: "start", pointers: [state.start], pointerKind });
       },
       onTouchesMove: (event: GestureTouchEvent) => {
         "worklet";
