@@ -1,9 +1,9 @@
-import { useEffect, useRef, useState, type RefObject } from "react";
+import { useEffect, useRef, type RefObject } from "react";
 import { useTranslation } from "react-i18next";
-import Toast from "react-native-toast-message";
-import { showToast } from "../../../components/toast";
+import { hideToast, showToast } from "../../../components/toast";
 import { StorageFullError } from "../../../core/errors";
 import { useServices } from "../../../core/services/services-context";
+import { useCancellableTask } from "../../../hooks/use-cancellable-task";
 import { useStableCallback } from "../../canvas/hooks/use-stable-callback";
 import { FigureView } from "../../report/components/figure-view";
 import type { OffscreenCaptureHandle } from "../../report/components/offscreen-capture";
@@ -24,16 +24,25 @@ export function useExport(request: ExportRequest): ExportControls {
   const { t } = useTranslation(["export", "common"]);
   const services = useServices();
   const captureRef = useRef<OffscreenCaptureHandle>(null);
-  const abortControllerRef = useRef<AbortController | null>(null);
-  const [progress, setProgress] = useState<ExportProgress | null>(null);
+  const { progress, runTask, cancelTask } = useCancellableTask<ExportProgress>({
+    phase: "pictures",
+    fraction: 0,
+  });
 
-  useEffect(
-    () => () => {
-      abortControllerRef.current?.abort();
-      Toast.hide();
-    },
-    [],
-  );
+  // "Try again" needs this screen, so its toast closes with it.
+  useEffect(() => hideToast, []);
+
+  async function runExport(
+    signal: AbortSignal,
+    reportProgress: (progress: ExportProgress) => void,
+  ): Promise<void> {
+    if (captureRef.current === null) throw new Error("captureRef is not attached to an OffscreenCapture");
+    const { captureElement } = captureRef.current;
+    const captureFigure: ExportEnvironment["captureFigure"] = (figure, target) =>
+      captureElement((props) => <FigureView figure={figure} {...props} />, target, signal);
+    hideToast();
+    await shareExport(request, { ...services, captureFigure, signal }, reportProgress);
+  }
 
   function showFailure(error: unknown): void {
     const message = t(error instanceof StorageFullError ? "common:errors.storageFull" : "failed");
@@ -44,26 +53,8 @@ export function useExport(request: ExportRequest): ExportControls {
     });
   }
 
-  async function runExport(): Promise<void> {
-    if (abortControllerRef.current !== null || captureRef.current === null) return;
-    abortControllerRef.current = new AbortController();
-    const { signal } = abortControllerRef.current;
-    const { captureElement } = captureRef.current;
-    const captureFigure: ExportEnvironment["captureFigure"] = (figure, target) =>
-      captureElement((props) => <FigureView figure={figure} {...props} />, target, signal);
-    Toast.hide();
-    try {
-      await shareExport(request, { ...services, captureFigure, signal }, setProgress);
-    } catch (error) {
-      if (!signal.aborted) showFailure(error);
-    } finally {
-      abortControllerRef.current = null;
-      setProgress(null);
-    }
-  }
-
   // Stable, so that "Try again" exports what the screen shows then, not what it showed at the failure.
-  const startExport = useStableCallback(() => void runExport());
+  const startExport = useStableCallback(() => void runTask(runExport, showFailure));
 
-  return { captureRef, progress, startExport, cancelExport: () => abortControllerRef.current?.abort() };
+  return { captureRef, progress, startExport, cancelExport: cancelTask };
 }

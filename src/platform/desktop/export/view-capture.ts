@@ -33,7 +33,18 @@ export async function captureView(view: View, { path, size, format, quality }: C
   // react-native-web hands out the DOM element as a view's ref.
   const element = view as unknown as HTMLElement;
   const cssText = await buildFontCss(element);
-  const canvas = await domToCanvas(element, { ...size, font: cssText !== "" && { cssText } });
+  const canvas = await domToCanvas(element, {
+    ...size,
+    font: cssText !== "" && { cssText },
+    // react-native-web paints an image as a background. Its invisible `img` would embed the file twice.
+    filter: (node) => !(node instanceof HTMLImageElement),
+    // Images are laid out in device pixels. Without the zoom, their edges snap to whole CSS pixels.
+    style: {
+      zoom: String(devicePixelRatio),
+      transform: `scale(${1 / devicePixelRatio})`,
+      transformOrigin: "0 0",
+    },
+  });
   const blob = await new Promise<Blob | null>((resolve) =>
     canvas.toBlob(resolve, MIME_TYPES[format], quality),
   );
