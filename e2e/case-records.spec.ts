@@ -1,3 +1,4 @@
+import { buildMeasurement } from "../dev/seed/measurement-builders";
 import { buildCase, buildImage } from "../dev/seed/record-builders";
 import { expect, test } from "./support/test";
 
@@ -31,12 +32,12 @@ test("acceptance check 9: a procedure date makes the case operated", async ({ ap
 test("acceptance check 11: deleting a case removes its rows and files", async ({ app }) => {
   const caseRecord = buildCase();
   const image = buildImage(caseRecord);
-  await app.startApp({ cases: [caseRecord], images: [image] });
+  await app.startApp({ cases: [caseRecord], images: [image], measurements: [buildMeasurement(image)] });
 
   await app.tapButton(/^Right knee HTO/);
   await app.tapButton("Case actions");
   await app.tapButton("Delete case");
-  await expect(app.getText(/Everything in it goes too: 1 image/)).toBeVisible();
+  await expect(app.getText(/Everything in it goes too: 1 image, 1 measurement/)).toBeVisible();
   await app.tapButton("Delete case");
 
   await expect(app.getText("No cases yet")).toBeVisible();

@@ -1,4 +1,4 @@
-// Writes assets/licenses.json: the license texts of the fonts and of every production dependency.
+// Writes src/generated/licenses.json: the license texts of the fonts and of every production dependency.
 import { existsSync, mkdirSync, readdirSync, readFileSync, writeFileSync } from "node:fs";
 
 const FONT_PACKAGES = { Lexend: "lexend", "Source Sans 3": "source-sans-3" };
@@ -46,8 +46,8 @@ const packageLicenses = Object.entries(readJson("package-lock.json").packages)
 const uniquePackageLicenses = [...new Map(packageLicenses.map((entry) => [entry.name, entry])).values()];
 uniquePackageLicenses.sort((first, second) => first.name.localeCompare(second.name, "en"));
 
-mkdirSync("assets", { recursive: true });
+mkdirSync("src/generated", { recursive: true });
 writeFileSync(
-  "assets/licenses.json",
+  "src/generated/licenses.json",
   JSON.stringify([...Object.entries(FONT_PACKAGES).map(readFontLicense), ...uniquePackageLicenses]),
 );

@@ -1,7 +1,5 @@
-import ChevronDown from "lucide-react-native/icons/chevron-down";
-import ChevronUp from "lucide-react-native/icons/chevron-up";
 import GraduationCap from "lucide-react-native/icons/graduation-cap";
-import { useState, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { AppText } from "../../../components/app-text";
@@ -19,8 +17,6 @@ import type { CaseContents } from "../../report/domain/case-contents";
 import type { MeasurementRecords } from "../domain/case-records";
 import { MeasurementMenu } from "./measurement-menu";
 
-const COLLAPSED_VALUE_COUNT = 3;
-
 interface MeasurementEntryProps {
   records: MeasurementRecords;
   contents: CaseContents;
@@ -31,18 +27,10 @@ export function MeasurementEntry({ records, contents }: MeasurementEntryProps): 
   const styles = useStyles();
   const navigation = useAppNavigation();
   const context = useValueContext(records);
-  const [isExpanded, setIsExpanded] = useState(false);
   const { measurement, image, measurements } = records;
   const { id, imageId, role, referenceId } = measurement;
-
-  const definitions = getTool(measurement.tool).values.filter(({ key }) => key in measurement.values);
-  const isCollapsible = definitions.length > COLLAPSED_VALUE_COUNT;
-  const isCollapsed = isCollapsible && !isExpanded;
-  const visibleDefinitions = isCollapsed ? definitions.slice(0, COLLAPSED_VALUE_COUNT) : definitions;
-  const visibleValues = Object.entries(measurement.values).filter(([key]) =>
-    visibleDefinitions.some((definition) => definition.key === key),
-  );
-  const hasCalibratedLength = image.pxPerMm !== null && visibleDefinitions.some(({ unit }) => unit === "mm");
+  const hasCalibratedLength =
+    image.pxPerMm !== null && getTool(measurement.tool).values.some(({ unit }) => unit === "mm");
 
   function openMeasurement(): void {
     if (referenceId === null) navigation.navigate("Workspace", { imageId, measurementId: id });
@@ -57,9 +45,7 @@ export function MeasurementEntry({ records, contents }: MeasurementEntryProps): 
         t(`stages.${image.stage}`),
         image.takenAt && context.formatter.formatDate(image.takenAt),
       ])}
-      findings={listDerivedFindings(measurements, context).filter(
-        ({ isWarning }) => isWarning || !isCollapsed,
-      )}
+      findings={listDerivedFindings(measurements, context)}
       onPress={openMeasurement}
       onCalibrate={() => navigation.navigate("Calibration", { imageId })}
     >
@@ -70,14 +56,6 @@ export function MeasurementEntry({ records, contents }: MeasurementEntryProps): 
       )}
       <View style={styles.footer}>
         <View style={styles.links}>
-          {isCollapsible && (
-            <Button
-              variant="link"
-              icon={isExpanded ? ChevronUp : ChevronDown}
-              label={t(isExpanded ? "caseDetail:measurements.collapse" : "caseDetail:measurements.expand")}
-              onPress={() => setIsExpanded(!isExpanded)}
-            />
-          )}
           {role === "reference" && (
             <Button
               variant="link"

@@ -24,6 +24,7 @@ function useUpdateDateText(updatedAt: string): string {
   const currentTime = useServices().clock.getCurrentTime();
   const updateTime = new Date(updatedAt);
   const dayCount = differenceInCalendarDays(currentTime, updateTime);
+  if (Number.isNaN(dayCount)) return "";
   if (dayCount === 0) return t("today");
   if (dayCount === 1) return t("yesterday");
   const date = convertToCalendarDate(updateTime);

@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { FlatList, StyleSheet, useWindowDimensions, View, type DimensionValue } from "react-native";
 import { useWindowLayout } from "../../../hooks/use-window-layout";
 import { sizes, spacing } from "../../../theme/tokens";
@@ -18,7 +18,8 @@ interface CaseListProps {
 export function CaseList({ summaries, emptyState, onEndReached }: CaseListProps): ReactElement {
   const { width } = useWindowDimensions();
   const { isWide } = useWindowLayout();
-  const SwipeToDelete = useSwipeToDelete();
+  const [isLaidOut, setIsLaidOut] = useState(false);
+  const SwipeToDelete = useSwipeToDelete(isLaidOut);
   const columnCount = isWide ? Math.floor(Math.min(width, sizes.contentMaxWidth) / MIN_COLUMN_WIDTH) : 1;
   const cellWidth: DimensionValue = `${100 / columnCount}%`;
   return (
@@ -34,6 +35,7 @@ export function CaseList({ summaries, emptyState, onEndReached }: CaseListProps)
       )}
       ListEmptyComponent={emptyState}
       onEndReached={onEndReached}
+      onLayout={() => setIsLaidOut(true)}
       windowSize={5}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}

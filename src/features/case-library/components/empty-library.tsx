@@ -1,15 +1,25 @@
+import FlaskConical from "lucide-react-native/icons/flask-conical";
 import FolderOpen from "lucide-react-native/icons/folder-open";
 import Plus from "lucide-react-native/icons/plus";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "../../../components/button";
 import { MessageState } from "../../../components/message-state";
+import { useAddSampleCase } from "../../sample-case/hooks/use-add-sample-case";
 
 export function EmptyLibrary({ onCreate }: { onCreate: () => void }): ReactElement {
-  const { t } = useTranslation("cases");
+  const { t } = useTranslation(["cases", "sample"]);
+  const { addSampleCase, isAdding } = useAddSampleCase();
   return (
     <MessageState icon={FolderOpen} title={t("library.empty.title")} message={t("library.empty.message")}>
       <Button icon={Plus} label={t("library.newCase")} onPress={onCreate} />
+      <Button
+        variant="secondary"
+        icon={FlaskConical}
+        label={t("sample:add")}
+        isBusy={isAdding}
+        onPress={addSampleCase}
+      />
     </MessageState>
   );
 }

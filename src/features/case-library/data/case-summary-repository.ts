@@ -55,8 +55,3 @@ export async function listCaseSummaries(
   );
   return rows.map((row) => caseSummarySchema.parse(row));
 }
-
-export async function countCases(executor: SqlExecutor): Promise<number> {
-  const [row] = await executor.executeSql("SELECT count(*) AS caseCount FROM cases");
-  return Number(row?.caseCount);
-}

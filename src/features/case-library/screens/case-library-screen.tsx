@@ -8,11 +8,11 @@ import { QueryState } from "../../../components/query-state";
 import { Screen } from "../../../components/screen";
 import { useDatabaseQuery } from "../../../core/storage/database-query";
 import type { ScreenProps } from "../../../navigation/routes";
+import { countCases } from "../../cases/data/case-repository";
 import { CaseList } from "../components/case-list";
 import { EmptyLibrary } from "../components/empty-library";
 import { FilterBar } from "../components/filter-bar";
 import { LibraryHeader } from "../components/library-header";
-import { countCases } from "../data/case-summary-repository";
 import { EMPTY_FILTER, isFilterEmpty } from "../domain/case-filter";
 import { useCaseSummaries } from "../hooks/use-case-summaries";
 

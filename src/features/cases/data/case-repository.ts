@@ -79,3 +79,8 @@ export async function getCaseProgress(executor: SqlExecutor, caseId: string): Pr
   );
   return { hasProcedureDate: row?.hasProcedureDate === 1, hasFollowUp: row?.hasFollowUp === 1 };
 }
+
+export async function countCases(executor: SqlExecutor): Promise<number> {
+  const [row] = await executor.executeSql("SELECT count(*) AS caseCount FROM cases");
+  return Number(row?.caseCount);
+}
