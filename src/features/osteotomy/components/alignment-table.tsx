@@ -7,7 +7,6 @@ import { sizes, spacing } from "../../../theme/tokens";
 import type { FormattedValue } from "../../measurement/domain/format-value";
 import {
   describeAlignmentRow,
-  describeCut,
   describeLengthChange,
   describeRemark,
   ROW_KEYS,
@@ -86,7 +85,6 @@ const TextRow = memo(function TextRow({ name, text }: { name: string; text: stri
 export function AlignmentTable({ solution }: { solution: PlanSolution }): ReactElement {
   const { t } = useTranslation("osteotomy");
   const { descriptionContext } = usePlanner();
-  const cuts = solution.cuts.map((cut) => describeCut(cut, descriptionContext));
   return (
     <RowGroup>
       <View aria-hidden style={styles.row}>
@@ -109,16 +107,13 @@ export function AlignmentTable({ solution }: { solution: PlanSolution }): ReactE
         />
       ))}
       <TextRow {...describeLengthChange(solution, descriptionContext)} />
-      {cuts.map(({ bone, cutLength }) => (
-        <TextRow key={bone} name={t(`cutLengths.${bone}`)} text={cutLength} />
-      ))}
     </RowGroup>
   );
 }
 
 const styles = StyleSheet.create({
   row: { minHeight: sizes.chip, flexDirection: "row", alignItems: "center", gap: spacing.xs },
-  name: { flex: 4 },
+  name: { flex: 4.8 },
   cell: { flex: 3 },
   number: { textAlign: "right" },
   text: { maxWidth: "60%", textAlign: "right" },

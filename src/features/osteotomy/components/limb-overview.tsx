@@ -13,6 +13,8 @@ import { buildSegmentLayers } from "../domain/segment-layers";
 import { useDraft, usePlanner, usePlannerState, usePlanSolution } from "../hooks/planner-context";
 
 const MINIMAP_SIZE = { width: 60, height: 148 };
+const COMPACT_MINIMAP_SIZE = { width: 44, height: 108 };
+const MAX_COMPACT_WINDOW_HEIGHT = 700;
 const MINIMAP_OVERLAY_SCALE = 0.6;
 
 interface LimbSceneProps extends Size {
@@ -39,6 +41,7 @@ const LimbScene = memo(function LimbScene({ view, solution, ...sceneProps }: Lim
 export function Minimap({ onPress }: { onPress: () => void }): ReactElement {
   const { t } = useTranslation("osteotomy");
   const view = usePlannerState((state) => state.view);
+  const size = useWindowDimensions().height > MAX_COMPACT_WINDOW_HEIGHT ? MINIMAP_SIZE : COMPACT_MINIMAP_SIZE;
   // Deferred, like the panes, so that an overview never delays the frame of a drag.
   const solution = useDeferredValue(usePlanSolution());
   return (
@@ -47,7 +50,7 @@ export function Minimap({ onPress }: { onPress: () => void }): ReactElement {
       onPress={() => onPress()}
       style={[floatingStyles.card, styles.minimap]}
     >
-      <LimbScene {...MINIMAP_SIZE} view={view} solution={solution} overlayScale={MINIMAP_OVERLAY_SCALE} />
+      <LimbScene {...size} view={view} solution={solution} overlayScale={MINIMAP_OVERLAY_SCALE} />
     </Touchable>
   );
 }

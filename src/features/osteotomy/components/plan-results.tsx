@@ -2,7 +2,7 @@ import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "../../../components/app-text";
-import { spacing } from "../../../theme/tokens";
+import { spacing, typography } from "../../../theme/tokens";
 import { formatValue } from "../../measurement/domain/format-value";
 import { describeCut, describeRemark } from "../domain/plan-description";
 import type { SolvedCut } from "../domain/plan-osteotomy";
@@ -15,18 +15,27 @@ interface ResultValueProps {
   name: string;
   text: string;
   variant: "valueLarge" | "value";
+  /** Sets the number as small as its unit, on the baseline of `variant`. */
+  isSecondary?: boolean;
 }
 
-const ResultValue = memo(function ResultValue({ name, text, variant }: ResultValueProps): ReactElement {
-  const [number, unit] = text.split(" ");
+const ResultValue = memo(function ResultValue({
+  name,
+  text,
+  variant,
+  isSecondary,
+}: ResultValueProps): ReactElement {
+  const [largeText = ""] = isSecondary ? [] : text.split(" ");
   return (
     <View accessible role="group" aria-label={`${name} ${text}`}>
       <AppText variant="caption" color="textSecondary">
         {name}
       </AppText>
       <AppText variant={variant}>
-        {number}
-        {unit !== undefined && <AppText variant="valueSmall">{` ${unit}`}</AppText>}
+        {largeText}
+        <AppText variant="valueSmall" style={{ lineHeight: typography[variant].lineHeight }}>
+          {text.slice(largeText.length)}
+        </AppText>
       </AppText>
     </View>
   );
@@ -34,7 +43,7 @@ const ResultValue = memo(function ResultValue({ name, text, variant }: ResultVal
 
 function CutResult({ cut, isOnlyCut }: { cut: SolvedCut; isOnlyCut: boolean }): ReactElement {
   const { t } = useTranslation("osteotomy");
-  const { bone, correction, wedgeName, wedge } = describeCut(cut, usePlanner().descriptionContext);
+  const { bone, correction, wedgeName, wedge, cutLength } = describeCut(cut, usePlanner().descriptionContext);
   const variant = isOnlyCut ? "valueLarge" : "value";
   return (
     <View style={styles.row}>
@@ -52,6 +61,9 @@ function CutResult({ cut, isOnlyCut }: { cut: SolvedCut; isOnlyCut: boolean }): 
           <ResultValue name={wedgeName} text={wedge} variant={variant} />
         )}
       </View>
+      {cut.wedgeMm !== null && (
+        <ResultValue name={t("cutLength")} text={cutLength} variant={variant} isSecondary />
+      )}
     </View>
   );
 }
@@ -111,7 +123,7 @@ export function PlanResults(): ReactElement | null {
 const styles = StyleSheet.create({
   results: { gap: spacing.xxs },
   row: { flexDirection: "row", alignItems: "flex-end", gap: spacing.sm },
-  correction: { flex: 3 },
-  wedge: { flex: 5, alignItems: "flex-start" },
+  correction: { minWidth: "30%" },
+  wedge: { flex: 1, alignItems: "flex-start" },
   angles: { flexDirection: "row", flexWrap: "wrap", justifyContent: "space-between", columnGap: spacing.sm },
 });

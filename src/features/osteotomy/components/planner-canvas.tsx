@@ -7,7 +7,7 @@ import { ImageCanvas } from "../../canvas/components/image-canvas";
 import { useStableCallback } from "../../canvas/hooks/use-stable-callback";
 import { useViewport } from "../../canvas/hooks/use-viewport";
 import { buildGuideShapes, buildHandleLabels, getEditorRegion } from "../domain/editor-shapes";
-import { buildHandles, findNextStep, findTargetPercent, getSelectedHandleKey } from "../domain/plan-handles";
+import { buildHandles, findNextStep, getSelectedHandleKey } from "../domain/plan-handles";
 import { buildAnnotatedShapes } from "../domain/plan-presentation";
 import { PLAN_VIEWS } from "../domain/plan-shapes";
 import { buildSegmentLayers } from "../domain/segment-layers";
@@ -50,9 +50,11 @@ export function PlannerCanvas({ hasMinimap }: { hasMinimap: boolean }): ReactEle
 
   const handles = buildHandles(draft, display);
   const shapes = solution
-    ? buildAnnotatedShapes(solution, view, descriptionContext)
+    ? [
+        ...buildAnnotatedShapes(solution, view, descriptionContext),
+        ...buildHandleLabels(handles, solution.values.postWeightBearingLine, descriptionContext),
+      ]
     : buildGuideShapes(draft, sourceLimb);
-  const labels = buildHandleLabels(handles, findTargetPercent(draft, solution), descriptionContext);
 
   return (
     <ImageCanvas
@@ -60,7 +62,7 @@ export function PlannerCanvas({ hasMinimap }: { hasMinimap: boolean }): ReactEle
       viewport={viewport}
       layers={solution && isDisplaced ? buildSegmentLayers(solution, draft.segmentWidthRatio) : undefined}
       layerProgress={progress}
-      activeShapes={[...shapes, ...labels]}
+      activeShapes={shapes}
       handles={handles}
       selectedHandleKey={getSelectedHandleKey(draft)}
       placementColor={overlayColors.cut}
@@ -68,7 +70,7 @@ export function PlannerCanvas({ hasMinimap }: { hasMinimap: boolean }): ReactEle
       onDragHandle={dragHandle}
       onSelectHandle={store.selectHandle}
       topLeft={solution && VIEW_TOGGLE}
-      topRight={minimap}
+      bottomLeft={solution && minimap}
     />
   );
 }

@@ -34,13 +34,19 @@ export function TargetField({ mode, children }: TargetFieldProps): ReactElement 
   const draftKey = mode === "ldfa" ? "targetLdfa" : "targetValue";
   const value = useDraft((draft) => draft[draftKey]);
   const [isFocused, setIsFocused] = useState(false);
-  // The typed text stands until another control changes the value.
-  const [entry, setEntry] = useState<{ text: string; value: number } | null>(null);
-  if (entry !== null && entry.value !== value) setEntry(null);
+  const [typedText, setTypedText] = useState<string | null>(null);
+  // The typed text stands until the next edit of the plan.
+  useEffect(
+    () =>
+      store.subscribe(({ history }, previousState) => {
+        if (history !== previousState.history) setTypedText(null);
+      }),
+    [store],
+  );
 
   const rule = TARGET_RULES[mode];
   const label = t(`target.labels.${mode}`);
-  const error = entry ? validateNumberInput(entry.text, rule, i18n.t) : undefined;
+  const error = typedText === null ? undefined : validateNumberInput(typedText, rule, i18n.t);
   const isInvalid = error !== undefined;
   useEffect(() => (isInvalid ? store.reportInvalidField() : undefined), [isInvalid, store]);
 
@@ -50,14 +56,14 @@ export function TargetField({ mode, children }: TargetFieldProps): ReactElement 
 
   function changeText(text: string): void {
     const result = parseNumberInput(text, rule);
-    setEntry({ text, value: result.ok ? result.value : value });
     if (result.ok) changeValue(result.value, "move");
+    setTypedText(text);
   }
 
   function endTyping(): void {
     setIsFocused(false);
     store.commitDraft();
-    if (!isInvalid) setEntry(null);
+    setTypedText(isInvalid ? typedText : null);
   }
 
   return (
@@ -94,7 +100,7 @@ export function TargetField({ mode, children }: TargetFieldProps): ReactElement 
         >
           <TextInput
             aria-label={label}
-            value={entry?.text ?? formatter.formatNumber(value, 1)}
+            value={typedText ?? formatter.formatNumber(value, 1)}
             inputMode="decimal"
             returnKeyType="done"
             autoComplete="off"

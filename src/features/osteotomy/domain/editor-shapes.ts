@@ -13,7 +13,7 @@ import type { Bone, Cortex } from "./procedure";
 import { solveWeightBearingLine } from "./solve-rotation";
 import { computeZoneRadius, getUsualCortex, getUsualCut } from "./usual-zones";
 
-const ZONE_FILL_OPACITIES = { next: 0.4, other: 0.12 };
+const ZONE_FILL_OPACITIES = { next: 0.3, other: 0.1 };
 
 /** Returns the change of HKA that the target needs, positive toward valgus, before any hinge is known. */
 function estimateHkaChange(
@@ -56,7 +56,7 @@ export function buildGuideShapes(draft: PlanDraft, source: MeasuredLimb): Shape[
     radius: computeZoneRadius(source.limb),
     fillOpacity: pointKey === nextKey ? ZONE_FILL_OPACITIES.next : ZONE_FILL_OPACITIES.other,
     isDashed: pointKey !== nextKey,
-    width: 1,
+    width: pointKey === nextKey ? 2 : 1,
     color,
   }));
   const cutLines = listBones(draft.level).flatMap((bone): Shape[] => {
@@ -69,7 +69,7 @@ export function buildGuideShapes(draft: PlanDraft, source: MeasuredLimb): Shape[
 /** Names the hinges, and gives the target's position on the plateau. */
 export function buildHandleLabels(
   handles: readonly Handle[],
-  targetPercent: number | null,
+  targetPercent: number,
   context: DescriptionContext,
 ): Shape[] {
   const { i18n } = context;
@@ -78,7 +78,7 @@ export function buildHandleLabels(
     hinge: hingeText,
     [FEMORAL_HANDLE_KEYS.hinge]: hingeText,
     [TARGET_HANDLE_KEY]: i18n.t("osteotomy:labels.target", {
-      value: formatQuantity(targetPercent ?? 0, "pct", context),
+      value: formatQuantity(targetPercent, "pct", context),
     }),
   };
   return handles.flatMap(({ key, position }): Shape[] => {

@@ -82,7 +82,7 @@ function mapCutPoint(point: Point, bone: Bone, { solution, view }: PlanDisplay, 
 }
 
 /** Returns where the planned weight-bearing line crosses the plateau, or null while that is unknown. */
-export function findTargetPercent(draft: PlanDraft, solution: PlanSolution | null): number | null {
+function findTargetPercent(draft: PlanDraft, solution: PlanSolution | null): number | null {
   return draft.targetMode === "pct" ? draft.targetValue : (solution?.values.postWeightBearingLine ?? null);
 }
 

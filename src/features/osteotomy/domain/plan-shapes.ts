@@ -13,7 +13,7 @@ export type PlanView = (typeof PLAN_VIEWS)[number];
 
 const WEDGE_FILL_OPACITY = 0.35;
 /** In plateau widths. */
-const REGION_MARGINS = { limb: 0.5, knee: 0.35 };
+const REGION_MARGINS = { limb: 0.6, knee: 0.4 };
 
 function buildLine(start: Point, end: Point, color: string, isDashed = false): Shape {
   return { kind: "line", start, end, color, isDashed };

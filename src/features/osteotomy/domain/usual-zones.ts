@@ -1,6 +1,5 @@
 import {
   addVectors,
-  getPerpendicular,
   getVector,
   getMidpoint,
   normalizeVector,
@@ -8,7 +7,7 @@ import {
   type Point,
 } from "../../../core/geometry/point";
 import type { Cut } from "./cut";
-import { computePlateauWidth, getValgusSign, type Limb } from "./limb";
+import { computePlateauWidth, getBoneAxis, type Limb } from "./limb";
 import type { Procedure } from "./osteotomy-plan";
 import { getBone, getWedgeType, type Cortex } from "./procedure";
 
@@ -16,21 +15,21 @@ import { getBone, getWedgeType, type Cortex } from "./procedure";
 const REFERENCE_PLATEAU_WIDTH_MM = 75;
 const ZONE_RADIUS_MM = 7;
 
-/** From the middle of the bone's joint line: toward the base of the wedge, and away from the joint. */
+/** From the middle of the bone's joint line: toward the base of the wedge, and along the bone's axis. */
 interface JointOffset {
   transverseMm: number;
   longitudinalMm: number;
 }
 
 const DFO_OFFSETS = {
-  hinge: { transverseMm: -29, longitudinalMm: 42 },
-  cutEnd: { transverseMm: 24, longitudinalMm: 62 },
+  hinge: { transverseMm: -26, longitudinalMm: 42 },
+  cutEnd: { transverseMm: 20, longitudinalMm: 62 },
 };
 
 const USUAL_OFFSETS: Record<Procedure, { hinge: JointOffset; cutEnd: JointOffset }> = {
   HTO_open: {
     hinge: { transverseMm: -29, longitudinalMm: 15 },
-    cutEnd: { transverseMm: 27, longitudinalMm: 38 },
+    cutEnd: { transverseMm: 25, longitudinalMm: 38 },
   },
   HTO_close: {
     hinge: { transverseMm: -29, longitudinalMm: 18 },
@@ -64,7 +63,10 @@ export function getUsualCut(limb: Limb, procedure: Procedure, cortex: Cortex): C
     normalizeVector(getVector(jointLateral, jointMedial)),
     getReferenceScale(limb),
   );
-  const distalStep = scaleVector(getPerpendicular(medialStep), getValgusSign(limb));
+  const distalStep = scaleVector(
+    normalizeVector(getBoneAxis(limb, getBone(procedure))),
+    getReferenceScale(limb),
+  );
 
   function getPosition({ transverseMm, longitudinalMm }: JointOffset): Point {
     const offset = addVectors(
