@@ -1,6 +1,6 @@
 import { memo, useDeferredValue, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { AppText } from "../../../components/app-text";
 import { Touchable } from "../../../components/touchable";
 import type { Size } from "../../../core/geometry/rect";
