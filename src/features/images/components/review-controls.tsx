@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { FlatList, StyleSheet, View } from "react-native";
 import { AppText } from "../../../components/app-text";
 import { Icon, type IconComponent } from "../../../components/icon";
 import { Touchable } from "../../../components/touchable";
@@ -17,16 +17,18 @@ interface ThumbnailStripProps {
 export function ThumbnailStrip({ pendingImages, selectedKey, onSelect }: ThumbnailStripProps): ReactElement {
   const { t } = useTranslation("images");
   return (
-    <ScrollView
+    <FlatList
       horizontal
       role="radiogroup"
       keyboardShouldPersistTaps="handled"
+      data={pendingImages}
+      extraData={selectedKey}
+      // Each item shows a full-size working copy.
+      windowSize={3}
       style={styles.strip}
       contentContainerStyle={styles.row}
-    >
-      {pendingImages.map(({ key, history }, index) => (
+      renderItem={({ item: { key, history }, index }) => (
         <Touchable
-          key={key}
           role="radio"
           aria-checked={key === selectedKey}
           aria-label={t("review.position", { position: index + 1, total: pendingImages.length })}
@@ -39,8 +41,8 @@ export function ThumbnailStrip({ pendingImages, selectedKey, onSelect }: Thumbna
             style={styles.thumbnail}
           />
         </Touchable>
-      ))}
-    </ScrollView>
+      )}
+    />
   );
 }
 

@@ -13,7 +13,9 @@ import { TextField } from "../../../components/text-field";
 import { PermissionDeniedError } from "../../../core/services/image-services";
 import { useServices } from "../../../core/services/services-context";
 import { useCommand } from "../../../hooks/use-command";
+import { useIsKeyboardShown } from "../../../hooks/use-is-keyboard-shown";
 import { CanvasScreen } from "../../canvas/components/canvas-screen";
+import { canUndo } from "../../canvas/domain/history";
 import { validateImageDetails } from "../domain/image-details";
 import type { PendingImage } from "../domain/pending-image";
 import type { ImportSession } from "../store/import-session";
@@ -44,6 +46,7 @@ export function ReviewStep({
 }: ReviewStepProps): ReactElement {
   const { t } = useTranslation(["common", "images"]);
   const { permissions } = useServices();
+  const isKeyboardShown = useIsKeyboardShown();
   const { pendingImages, refusals } = session;
   const { key, history, takenAt, caption } = pendingImage;
   const { widthPx, heightPx } = history.present.file;
@@ -69,6 +72,17 @@ export function ReviewStep({
     }
   }
 
+  async function removeImage(): Promise<void> {
+    const hasChanges = canUndo(history) || caption.trim() !== "";
+    const question = {
+      title: t("images:review.removal.title"),
+      message: t("images:review.removal.message"),
+      confirmLabel: t("images:review.remove"),
+      isDestructive: true,
+    };
+    if (!hasChanges || (await requestConfirmation(question))) session.removeImage(key);
+  }
+
   const tools = [
     { icon: Crop, label: t("images:review.crop"), onPress: () => editCommand.runCommand(cropImage) },
     {
@@ -77,10 +91,10 @@ export function ReviewStep({
       onPress: () => editCommand.runCommand(() => session.rotateImage(pendingImage)),
     },
     { icon: EyeOff, label: t("images:review.hideArea"), onPress: onHideArea },
-    { icon: Trash, label: t("images:review.remove"), onPress: () => session.removeImage(key) },
+    { icon: Trash, label: t("images:review.remove"), onPress: removeImage },
   ];
 
-  const panel = (
+  const controls = (
     <>
       {refusals.length > 0 && <RefusalBanner refusals={refusals} onDismiss={session.dismissRefusals} />}
       {pendingImages.length > 1 && (
@@ -95,6 +109,12 @@ export function ReviewStep({
         error={errors.takenAt}
         onChange={(value) => session.updateImage(key, { takenAt: value })}
       />
+    </>
+  );
+  const panel = (
+    <>
+      {/* Above the keyboard there is room for the caption only. */}
+      {!isKeyboardShown && controls}
       <TextField
         label={t("images:fields.caption")}
         placeholder={t("images:fields.captionPlaceholder")}

@@ -2,8 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { FieldFrame } from "../../../components/field-frame";
 import { SegmentedControl } from "../../../components/segmented-control";
-import type { Stage } from "../domain/case-image";
-import { listStageOptions } from "../domain/image-details";
+import { STAGES, type Stage } from "../domain/case-image";
 
 interface StageControlProps {
   stage: Stage;
@@ -16,9 +15,10 @@ export function StageControl({ stage, imageCount, onChange }: StageControlProps)
   const { t } = useTranslation(["common", "images"]);
   const label =
     imageCount > 1 ? t("images:fields.sharedStage", { total: imageCount }) : t("images:fields.stage");
+  const options = STAGES.map((value) => ({ value, label: t(`stages.${value}`) }));
   return (
     <FieldFrame label={label}>
-      <SegmentedControl label={label} options={listStageOptions(t)} value={stage} onChange={onChange} />
+      <SegmentedControl label={label} options={options} value={stage} onChange={onChange} />
     </FieldFrame>
   );
 }

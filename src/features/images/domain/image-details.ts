@@ -26,10 +26,6 @@ export function getInitialStage(requestedStage: string | undefined, caseStatus: 
   return STAGES.find((stage) => stage === requestedStage) ?? STAGE_BY_STATUS[caseStatus];
 }
 
-export function listStageOptions(t: TFunction): { value: Stage; label: string }[] {
-  return STAGES.map((stage) => ({ value: stage, label: t(`stages.${stage}`) }));
-}
-
 export function validateImageDetails(
   { takenAt, caption }: Omit<ImageDetails, "stage">,
   t: TFunction,

@@ -2,8 +2,9 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { FormCard } from "../../../components/form/form-card";
-import { FormChoiceField, FormDateField, FormTextField } from "../../../components/form/form-fields";
+import { FormDateField, FormTextField } from "../../../components/form/form-fields";
 import { RecordForm } from "../../../components/form/record-form";
+import { useFormField } from "../../../components/form/use-form-field";
 import { QueryStateScreen } from "../../../components/query-state";
 import { findDraft } from "../../../core/drafts/draft-repository";
 import { useDatabaseQuery } from "../../../core/storage/database-query";
@@ -11,15 +12,17 @@ import { useStorage } from "../../../core/storage/storage-context";
 import type { ScreenProps } from "../../../navigation/routes";
 import { ImageSummary } from "../components/image-summary";
 import { ImageThumbnail } from "../components/image-thumbnail";
+import { StageControl } from "../components/stage-control";
 import { deleteImage, updateImage } from "../data/image-commands";
 import { countImageDependents, getImage } from "../data/image-repository";
+import type { Stage } from "../domain/case-image";
 import { describeImageDeletion } from "../domain/describe-deletion";
-import {
-  imageDetailsSchema,
-  listStageOptions,
-  parseImageDetails,
-  validateImageDetails,
-} from "../domain/image-details";
+import { imageDetailsSchema, parseImageDetails, validateImageDetails } from "../domain/image-details";
+
+function StageField(): ReactElement {
+  const { value, onChange } = useFormField<Stage>("stage");
+  return <StageControl stage={value} imageCount={1} onChange={onChange} />;
+}
 
 export default function ImageDetailsScreen({ route }: ScreenProps<"ImageDetails">): ReactElement {
   const { imageId } = route.params;
@@ -57,7 +60,7 @@ export default function ImageDetailsScreen({ route }: ScreenProps<"ImageDetails"
         style={styles.preview}
       />
       <FormCard>
-        <FormChoiceField name="stage" label={t("images:fields.stage")} options={listStageOptions(t)} />
+        <StageField />
         <FormDateField name="takenAt" label={t("images:fields.takenAt")} />
         <FormTextField
           name="caption"

@@ -15,14 +15,13 @@ import { getCase } from "../../cases/data/case-repository";
 import type { Case } from "../../cases/domain/case";
 import { LoadingProgress } from "../components/capture-contents";
 import { CaptureScreen } from "../components/capture-screen";
-import { DropOverlay } from "../components/drop-overlay";
+import { DropTarget } from "../components/drop-target";
 import { RedactionStep } from "../components/redaction-step";
 import { ReviewStep } from "../components/review-step";
 import { SourceStep } from "../components/source-step";
 import { StageControl } from "../components/stage-control";
 import { savePendingImages } from "../data/save-pending-images";
 import { getInitialStage, validateImageDetails } from "../domain/image-details";
-import { useFileInput } from "../hooks/use-file-input";
 import { useImportSession } from "../hooks/use-import-session";
 
 function ImageImport({
@@ -38,7 +37,8 @@ function ImageImport({
   const { imageEditor } = useServices();
   const session = useImportSession();
   const [stage, setStage] = useState(getInitialStage(requestedStage, caseRecord.status));
-  const [step, setStep] = useState<"source" | "review" | "redaction">("source");
+  // Without an image to review, the source step is shown.
+  const [step, setStep] = useState<"source" | "review" | "redaction">("review");
   // The screen still takes taps while it slides out.
   const [isSaved, setIsSaved] = useState(false);
 
@@ -65,7 +65,6 @@ function ImageImport({
     setStep("review");
     void session.addFiles(files);
   }
-  const { isDragging } = useFileInput(!isSaving && step !== "redaction", addFiles);
 
   function renderStep(): ReactElement {
     if (progress !== null) {
@@ -118,7 +117,7 @@ function ImageImport({
   return (
     <>
       {renderStep()}
-      {isDragging && <DropOverlay />}
+      {!isSaving && step !== "redaction" && <DropTarget onFiles={addFiles} />}
     </>
   );
 }

@@ -1,5 +1,6 @@
 import { Mutex } from "async-mutex";
 import { createStore, type StoreApi } from "zustand";
+import { throwIfAborted } from "../../../core/abort";
 import { StorageFullError } from "../../../core/errors";
 import type { AppServices } from "../../../core/services/app-services";
 import { createUniquePath, TEMPORARY_DIRECTORY } from "../../../core/services/file-store";
@@ -73,7 +74,7 @@ export function createImportSession({
         const announceSlowDecoding = async (): Promise<void> => {
           showProgress(true);
           await new Promise<void>((resolve) => setTimeout(resolve, NOTICE_RENDER_DELAY_MS));
-          if (signal.aborted) throw new Error("Loading was cancelled before decoding");
+          throwIfAborted(signal);
         };
         showProgress(false);
         try {

@@ -1,0 +1,15 @@
+import { useSyncExternalStore } from "react";
+import { Keyboard } from "react-native";
+
+function subscribeToKeyboard(onChange: () => void): () => void {
+  const subscriptions = [
+    Keyboard.addListener("keyboardDidShow", onChange),
+    Keyboard.addListener("keyboardDidHide", onChange),
+  ];
+  return () => subscriptions.forEach((subscription) => subscription.remove());
+}
+
+/** Reports the on-screen keyboard. Always false on the desktop. */
+export function useIsKeyboardShown(): boolean {
+  return useSyncExternalStore(subscribeToKeyboard, () => Keyboard.isVisible());
+}
