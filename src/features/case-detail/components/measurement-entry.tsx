@@ -39,7 +39,7 @@ export function MeasurementEntry({ records, contents }: MeasurementEntryProps): 
 
   return (
     <MeasurementCard
-      measurement={{ ...measurement, values: Object.fromEntries(visibleValues) }}
+      measurement={measurement}
       context={context}
       detail={joinDetails([
         t(`stages.${image.stage}`),
