@@ -42,7 +42,13 @@ export async function fireCanvasTouch(
       changedTouches: touches,
     });
     if (phase === "down")
-      config.onBegin?.({ handlerTag, pointerType, numberOfPointers: 1, ...position, stylusData: UPRIGHT_STYLUS });
+      config.onBegin?.({
+        handlerTag,
+        pointerType,
+        numberOfPointers: 1,
+        ...position,
+        stylusData: UPRIGHT_STYLUS,
+      });
   });
 }
 

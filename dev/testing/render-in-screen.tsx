@@ -32,7 +32,9 @@ export async function renderInScreen(
             <PreferencesProvider initialPreferences={startup.preferences}>
               <NavigationContainer>
                 <Stack.Navigator screenOptions={{ headerShown: false }}>
-                  <Stack.Screen name="Test">{() => <ScreenLayout surface="dark">{element}</ScreenLayout>}</Stack.Screen>
+                  <Stack.Screen name="Test">
+                    {() => <ScreenLayout surface="dark">{element}</ScreenLayout>}
+                  </Stack.Screen>
                 </Stack.Navigator>
               </NavigationContainer>
             </PreferencesProvider>

@@ -57,7 +57,7 @@ export interface AnnotationEditor {
 export function useAnnotationEditor({ image, annotations, onChange }: EditorOptions): AnnotationEditor {
   const { t } = useTranslation();
   const { database, clock } = useStorage();
-  const [tool, setTool] = useState<AnnotationTool>("freehand");
+  const [tool, setTool] = useState<AnnotationTool>("arrow");
   const [nextStyle, setNextStyle] = useState(DEFAULT_ANNOTATION_STYLE);
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const [selectedHandleKey, setSelectedHandleKey] = useState<string | null>(null);
@@ -128,9 +128,7 @@ export function useAnnotationEditor({ image, annotations, onChange }: EditorOpti
   }
 
   function deleteSelected(): void {
-    if (selected)
-      onChange(
-        annotations.filter((annotation) => annotation !== selected));
+    if (selected) onChange(annotations.filter((annotation) => annotation !== selected));
     setSelectedId(null);
   }
 

@@ -8,10 +8,10 @@ import { Platform, StyleSheet, View } from "react-native";
 import { AppText } from "../../../components/app-text";
 import { IconButton } from "../../../components/icon-button";
 import type { Size } from "../../../core/geometry/rect";
-import type { NudgeDirection } from "../../../core/services/canvas-services";
 import { spacing } from "../../../theme/tokens";
 import { CORNER_MARGIN, type Corner } from "../domain/corner-layout";
 import { DEFAULT_DISPLAY_SETTINGS } from "../domain/display-settings";
+import type { NudgeHandler } from "../hooks/use-nudge";
 import { useStylusMode } from "../hooks/use-stylus-mode";
 import { useDisplaySettings } from "../store/display-store";
 import { useStylusStore } from "../store/stylus-store";
@@ -38,7 +38,7 @@ interface CanvasControlsProps extends CanvasSlots {
   openControl: OpenControl;
   onOpenControl: (control: OpenControl) => void;
   onFit: () => void;
-  onNudge: (direction: NudgeDirection) => void;
+  onNudge: NudgeHandler;
   onCornerLayout: (corner: Corner, size: Size) => void;
 }
 

@@ -9,6 +9,7 @@ import { Icon } from "../../../components/icon";
 import { Touchable } from "../../../components/touchable";
 import type { NudgeDirection } from "../../../core/services/canvas-services";
 import { sizes } from "../../../theme/tokens";
+import type { NudgeHandler } from "../hooks/use-nudge";
 import { floatingStyles } from "./floating-styles";
 
 const BUTTONS = [
@@ -21,15 +22,18 @@ const BUTTONS = [
 const REPEAT_INTERVAL_MS = 120;
 
 /** `onNudge` must keep its identity. A held button repeats. */
-export function NudgePad({ onNudge }: { onNudge: (direction: NudgeDirection) => void }): ReactElement {
+export function NudgePad({ onNudge }: { onNudge: NudgeHandler }): ReactElement {
   const { t } = useTranslation("canvas");
   const [heldDirection, setHeldDirection] = useState<NudgeDirection | null>(null);
 
   useEffect(() => {
     if (heldDirection === null) return undefined;
-    onNudge(heldDirection);
-    const intervalId = setInterval(() => onNudge(heldDirection), REPEAT_INTERVAL_MS);
-    return () => clearInterval(intervalId);
+    onNudge(heldDirection, "move");
+    const intervalId = setInterval(() => onNudge(heldDirection, "move"), REPEAT_INTERVAL_MS);
+    return () => {
+      clearInterval(intervalId);
+      onNudge(null, "end");
+    };
   }, [heldDirection, onNudge]);
 
   return (

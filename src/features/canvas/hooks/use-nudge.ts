@@ -1,13 +1,17 @@
 import { addVectors, type Point } from "../../../core/geometry/point";
 import type { KeyCommandHandler, NudgeDirection } from "../../../core/services/canvas-services";
+import type { EditPhase } from "../domain/history";
 import type { Handle, ImageSize } from "../domain/scene";
 import { clampToImage } from "../domain/view-transform";
 import type { CanvasHandlers } from "./use-canvas-events";
 import { useKeyCommands } from "./use-key-commands";
 import { useStableCallback } from "./use-stable-callback";
 
+/** A held button sends `move` phases, then `end` without a direction, and so is one undo step. */
+export type NudgeHandler = (direction: NudgeDirection | null, phase?: EditPhase) => void;
+
 interface Nudge {
-  nudgeHandle: (direction: NudgeDirection) => void;
+  nudgeHandle: NudgeHandler;
   handleArrowKey: KeyCommandHandler;
 }
 
@@ -24,13 +28,10 @@ export function useNudge(
   image: ImageSize,
   onDragHandle: CanvasHandlers["onDragHandle"],
 ): Nudge {
-  const nudgeHandle = useStableCallback((direction: NudgeDirection) => {
+  const nudgeHandle: NudgeHandler = useStableCallback((direction, phase = "end") => {
     if (!handle) return;
-    onDragHandle?.(
-      handle.key,
-      clampToImage(addVectors(handle.position, OFFSETS_PX[direction]), image),
-      "end",
-    );
+    const position = direction ? addVectors(handle.position, OFFSETS_PX[direction]) : handle.position;
+    onDragHandle?.(handle.key, clampToImage(position, image), phase);
   });
   const arrowActions = {
     left: () => nudgeHandle("left"),

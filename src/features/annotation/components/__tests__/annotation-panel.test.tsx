@@ -19,10 +19,19 @@ async function renderEditor(initialAnnotations: Annotation[] = []) {
   const onChange = jest.fn();
   function Editor() {
     const [annotations, setAnnotations] = useState(initialAnnotations);
-    const editor = useAnnotationEditor({ image, annotations, onChange: onChange.mockImplementation((list) => setAnnotations(list)) });
+    const editor = useAnnotationEditor({
+      image,
+      annotations,
+      onChange: onChange.mockImplementation((list) => setAnnotations(list)),
+    });
     return (
       <>
-        <ImageCanvas image={image} viewport={useViewport()} savedGroups={editor.savedGroups} {...editor.canvasProps} />
+        <ImageCanvas
+          image={image}
+          viewport={useViewport()}
+          savedGroups={editor.savedGroups}
+          {...editor.canvasProps}
+        />
         <AnnotationPanel editor={editor} />
       </>
     );
@@ -59,7 +68,9 @@ test("a text is added where the user tapped", async () => {
   const { listChanges } = await renderEditor();
   await typeNewText(" Osteophyte ");
   fireEvent.press(screen.getByText("Add text"));
-  await waitFor(() => expect(listChanges()).toMatchObject([[{ text: "Osteophyte", geometry: { points: [END] } }]]));
+  await waitFor(() =>
+    expect(listChanges()).toMatchObject([[{ text: "Osteophyte", geometry: { points: [END] } }]]),
+  );
 });
 
 test("a text that is too long shows its limit", async () => {

@@ -9,7 +9,11 @@ const image = buildImage(caseRecord);
 const otherImage = buildImage(caseRecord);
 const arrow = buildAnnotation(image);
 const otherArrow = buildAnnotation(otherImage);
-const records = { cases: [caseRecord], images: [image, otherImage], annotations: [arrow, buildAnnotation(image), otherArrow] };
+const records = {
+  cases: [caseRecord],
+  images: [image, otherImage],
+  annotations: [arrow, buildAnnotation(image), otherArrow],
+};
 
 test("the stored annotations become the given list", async () => {
   const storage = await createTestStorage(records);

@@ -66,12 +66,17 @@ describe("resolution", () => {
 
   test("the radiograph and the loupe turn downsampling off, for Android", async () => {
     await renderCanvas();
-    expect(screen.UNSAFE_getAllByType(Image).map(({ props }) => props.resizeMethod)).toEqual(["none", "none"]);
+    expect(screen.UNSAFE_getAllByType(Image).map(({ props }) => props.resizeMethod)).toEqual([
+      "none",
+      "none",
+    ]);
   });
 
   test("each Svg has the viewport's size", async () => {
     await renderCanvas();
-    fireEvent(screen.getByTestId("canvas-viewport"), "layout", { nativeEvent: { layout: { width: 390, height: 500 } } });
+    fireEvent(screen.getByTestId("canvas-viewport"), "layout", {
+      nativeEvent: { layout: { width: 390, height: 500 } },
+    });
     const overlays = screen.UNSAFE_getAllByType(Svg).filter(({ props }) => props.width === "100%");
     expect(overlays.map(({ props }) => props.viewBox)).toEqual(["0 0 390 500", "0 0 390 500"]);
   });
@@ -80,7 +85,11 @@ describe("resolution", () => {
 describe("renders", () => {
   test("a pan in progress renders nothing", async () => {
     const onRender = jest.fn();
-    await renderInScreen(<Profiler id="canvas" onRender={onRender}><KneeCanvas /></Profiler>);
+    await renderInScreen(
+      <Profiler id="canvas" onRender={onRender}>
+        <KneeCanvas />
+      </Profiler>,
+    );
     await layOutCanvas(IMAGE);
     await fireCanvasTouch("down", EMPTY_POSITION);
     onRender.mockClear();
