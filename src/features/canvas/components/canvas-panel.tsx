@@ -14,6 +14,8 @@ export interface PanelContent {
   details?: ReactNode;
   /** Stays visible under the scrolling content. */
   footer?: ReactNode;
+  /** A new value shows the content from its top. */
+  contentKey?: string;
 }
 
 const SWIPE_DISTANCE = 12;
@@ -53,6 +55,7 @@ export function CanvasPanel({
   panel,
   details,
   footer,
+  contentKey,
   isAtSide,
 }: PanelContent & { isAtSide: boolean }): ReactElement {
   const [isExpanded, setIsExpanded] = useState(false);
@@ -62,6 +65,7 @@ export function CanvasPanel({
     <View style={isAtSide ? styles.side : [styles.bottom, isExpanded && styles.expanded]}>
       {isExpandable && <ExpandControl isExpanded={isExpanded} onChange={setIsExpanded} />}
       <ScrollView
+        key={contentKey}
         keyboardShouldPersistTaps="handled"
         alwaysBounceVertical={false}
         contentContainerStyle={[styles.content, isExpandable && styles.contentUnderControl]}
