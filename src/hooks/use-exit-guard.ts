@@ -1,4 +1,5 @@
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
+import type { TFunction } from "i18next";
 import { useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { requestConfirmation } from "../components/modals/request-choice";
@@ -6,6 +7,16 @@ import { requestConfirmation } from "../components/modals/request-choice";
 interface ExitGuard {
   /** Call after a save, before navigating away: the screen then closes without the question. */
   allowExit: () => void;
+}
+
+export function requestDiscardConfirmation(t: TFunction): Promise<boolean> {
+  return requestConfirmation({
+    title: t("unsavedWork.title"),
+    message: t("unsavedWork.message"),
+    confirmLabel: t("unsavedWork.discard"),
+    cancelLabel: t("unsavedWork.keepEditing"),
+    isDestructive: true,
+  });
 }
 
 /** Asks before the back button, Android back or the iOS swipe discards unsaved work. */
@@ -16,14 +27,7 @@ export function useExitGuard(hasUnsavedWork: boolean, onDiscard?: () => Promise<
 
   usePreventRemove(hasUnsavedWork, async ({ data }) => {
     if (!isExitAllowedRef.current) {
-      const isConfirmed = await requestConfirmation({
-        title: t("unsavedWork.title"),
-        message: t("unsavedWork.message"),
-        confirmLabel: t("unsavedWork.discard"),
-        cancelLabel: t("unsavedWork.keepEditing"),
-        isDestructive: true,
-      });
-      if (!isConfirmed) return;
+      if (!(await requestDiscardConfirmation(t))) return;
       await onDiscard?.();
     }
     navigation.dispatch(data.action);
