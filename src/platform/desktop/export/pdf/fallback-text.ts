@@ -1,5 +1,5 @@
 import type { TextItem } from "./page-layout";
-import { getLineText, locateCharacters } from "./text-lines";
+import { getLineText, locateCharacters } from "../text-lines";
 
 /** Bitmap pixels per CSS pixel: 384 dpi. */
 const BITMAP_SCALE = 4;

@@ -1,6 +1,6 @@
 import { PDF_IMAGE_ATTRIBUTE, PDF_PAGE } from "../../../../core/services/export-services";
 import type { PdfFonts } from "./pdf-fonts";
-import { getLineRect, splitIntoLines, type TextLine } from "./text-lines";
+import { getLineRect, splitIntoLines, type TextLine } from "../text-lines";
 
 export const POINTS_PER_CSS_PIXEL = 0.75;
 /** Pages lie side by side as CSS columns, this many CSS pixels apart. */

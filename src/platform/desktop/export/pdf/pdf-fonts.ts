@@ -1,7 +1,6 @@
 import { create as parseFont, type Font } from "fontkit";
 import { PDF_FONT_FAMILIES } from "../../../../core/services/export-services";
 import { fonts } from "../../../../theme/tokens";
-import { loadFont } from "../load-font";
 
 export interface PdfFont {
   name: string;
@@ -17,7 +16,9 @@ const REGULAR_WEIGHT = 400;
 const STRONG_WEIGHT = 600;
 
 async function loadPdfFont(name: string, family: string, weight: number): Promise<PdfFont> {
-  const bytes = await loadFont(name);
+  const response = await fetch(`/assets/fonts/${name}.ttf`);
+  if (!response.ok) throw new Error(`Font request failed: name=${name}, status=${response.status}`);
+  const bytes = new Uint8Array(await response.arrayBuffer());
   return { name, family, weight, bytes, glyphs: parseFont(bytes as Buffer) as Font };
 }
 

@@ -12,7 +12,7 @@ import {
   type TextItem,
 } from "./page-layout";
 import { hasAllGlyphs, loadPdfFonts, selectFont, type PdfFonts } from "./pdf-fonts";
-import { getLineText } from "./text-lines";
+import { getLineText } from "../text-lines";
 
 const PAGE_NUMBER_FONT_SIZE = 8;
 
