@@ -29,7 +29,7 @@ interface Exposure {
 
 const MANIFEST_PATH = "src/features/sample-case/domain/sample-manifest.generated.json";
 const BALL_DIAMETER_MM = 25;
-const JPEG_QUALITY = 90;
+const JPEG_QUALITY = 92;
 
 const PREOP_EXPOSURE: Exposure = {
   name: "preop",

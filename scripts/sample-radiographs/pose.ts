@@ -24,7 +24,7 @@ const CUT_DIRECTION = normalizeVector(getVector(HINGE, CUT_END));
 /** The cut is slightly oblique to the beam, so its edge spreads over this width. */
 const CUT_EDGE_WIDTH_MM = 1.4;
 /** Early callus, as a fraction of the attenuation of the adjacent bone. It forms from the hinge outward. */
-const CALLUS_FRACTIONS = { hinge: 0.75, cortex: 0.12 };
+const CALLUS_FRACTIONS = { hinge: 0.75, cortex: 0.22 };
 const CALLUS_LENGTH_MM = 45;
 
 /** Moves a point of the femur or of the proximal tibial fragment. */

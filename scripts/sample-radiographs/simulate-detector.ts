@@ -9,7 +9,7 @@ const TONE_EXPONENT = 1.5;
 /** Gray levels added to any tissue, which keeps the skin line visible. */
 const SKIN_BOOST = { level: 13, attenuation: 0.03 };
 /** Quantum noise grows with attenuation, because fewer photons reach the detector. */
-const NOISE_LEVELS = { air: 2.5, perAttenuation: 13 };
+const NOISE_LEVELS = { air: 2.5, perAttenuation: 11 };
 const UNSHARPNESS_SIGMA_PX = 0.7;
 const EDGE_ENHANCEMENT = { sigma: 10, m1: 0.55, m2: 0.55, y2: 6, y3: 3 };
 

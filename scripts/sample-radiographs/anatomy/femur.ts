@@ -40,9 +40,9 @@ const FEMUR: Bone = {
   bands: [
     // Calcar, principal compressive trabeculae, Ward's triangle and the marrow of the trochanter.
     HIP.createBand("-27,85 -23.5,60 -17.5,42 -9,30 3,23", 2, 0.26),
-    HIP.createBand("-18,40 -7,17 0,-5 3,-26", 6, 0.12),
-    HIP.createBand("-18,10 -28,24 -40,50", 7, -0.07),
-    HIP.createBand("-56,-4 -61,18 -54,48", 8, -0.07),
+    HIP.createBand("-18,40 -7,17 0,-5 3,-26", 6, 0.16),
+    HIP.createBand("-18,10 -28,24 -40,50", 7, -0.13),
+    HIP.createBand("-56,-4 -61,18 -54,48", 8, -0.11),
     // Trochanteric fossa, intertrochanteric crest and physeal scar.
     HIP.createBand("-55,-3 -49,5 -47,12 -48,18 -40,25", 0.9, 0.16),
     HIP.createBand("-48,14 -39,28 -31,44 -24,58", 2.2, 0.06),
@@ -62,17 +62,21 @@ const FEMUR: Bone = {
     // Popliteal groove, physeal scar and metaphyseal marrow.
     CONDYLES.createBand("-38,-41 -40.5,-29 -38.5,-21 -36,-16 -36,-8", 0.7, 0.14),
     CONDYLES.createBand("-37,-32 -22,-28.5 -6,-29 10,-31 24,-30 38,-35", 0.8, 0.035),
-    CONDYLES.createBand("-14,-130 -7,-78 0,-36", 13, -0.07),
+    CONDYLES.createBand("-14,-130 -7,-78 0,-36", 13, -0.1),
   ],
 };
 
-const LESSER_TROCHANTER = HIP.createCancellousBone("-21,53 -14,56.5 -10.5,63 -13,71 -20,79 -26,88 -32,68", 1);
+const LESSER_TROCHANTER = HIP.createCancellousBone(
+  "-21,49 -16,55 -12,61 -12.5,68 -18,76 -23,86 -27,96 -33,70",
+  1.25,
+);
 
 const TROCHANTERIC_CREST = HIP.createCancellousBone("-55,-1 -48,-4.5 -42,-2 -41,7 -42,19 -49,13", 0.4);
 
 const PATELLA = CONDYLES.createCancellousBone(
   "0,-14 -9,-19 -19,-28 -24.5,-40 -21,-52 -10,-57.5 4,-56.5 16,-51 21.5,-41 18,-29 9,-19",
-  0.5,
+  0.48,
+  [CONDYLES.createBand("-22,-33 -9,-21 0,-16 9,-21 20,-34", 1.6, 0.05)],
 );
 
 export const THIGH_BONES = [FEMUR, LESSER_TROCHANTER, TROCHANTERIC_CREST, PATELLA];

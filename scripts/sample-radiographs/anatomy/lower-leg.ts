@@ -6,7 +6,7 @@ export const TIBIA: Bone = {
     [
       ...PLATEAU.parseContour(
         `9,185 1.5,140 -5,105 -12,76 -19.5,53 -27,38 -34.5,27 -37.5,17 -39.6,8 -39.8,3 -38,0 -33,-0.5
-         -24,0.2 -15,-0.4 -10,-3.2 -6,-6 -3,-4.6 0,-4 2.5,-5.4 4.6,-7 7,-4.2 11,-1 18,0.2 28,0.3 36,-0.2
+         -24,0.2 -15,-0.4 -10,-3.2 -6.2,-6.3 -3.4,-4.4 -0.4,-3.2 2.2,-5 4.6,-7.6 7,-4.4 11,-1 18,0.2 28,0.3 36,-0.2
          39.8,0.4 40.6,3.4 38.8,9 37.5,17 34,26 28.5,37 25,52 23.7,72 24.8,100 28.3,140 34,185`,
       ),
       ...ANKLE.parseContour(
@@ -37,12 +37,15 @@ export const TIBIA: Bone = {
   bands: [
     // Subchondral plates. The overloaded medial compartment is sclerotic.
     PLATEAU.createBand("4,-7 8,-1.5 14,1.6 23,2.4 32,1.7 40,0.5", 0.7, 0.3),
-    PLATEAU.createBand("6,3 18,4.6 30,4.6 42,3", 2.8, 0.22),
+    PLATEAU.createBand("6,3 18,4.6 30,4.6 42,3", 2.8, 0.27),
     PLATEAU.createBand("-39,1.5 -31,2.8 -22,3 -14,1.4 -6,-5", 1, 0.17),
     PLATEAU.createBand("-14,4 -5,1.5 3,0.5 9,3", 0.8, 0.05),
+    // Tibial spines.
+    PLATEAU.createBand("-11,1 -6.2,-5.6 -1,-1", 1.1, 0.09),
+    PLATEAU.createBand("0,-1 4.5,-6.6 8,1", 1.1, 0.1),
     // Physeal scar, metaphyseal marrow, tuberosity and anterior crest.
     PLATEAU.createBand("-37,17 -24,13.5 -12,12.5 0,15 16,15 36,14", 0.6, 0.045),
-    PLATEAU.createBand("-5,-16 -2,24 5,80", 15, -0.1),
+    PLATEAU.createBand("-5,-16 -2,24 5,80", 15, -0.13),
     PLATEAU.createBand("-9,26 -5,44 2,68", 5, 0.05),
     PLATEAU.createBand("-3,50 5,95 15,150 27,230 38,290", 1.8, 0.07),
     // Fatty marrow of the medullary canal.
@@ -89,16 +92,22 @@ const TALUS: Bone = {
     1,
     [
       ANKLE.createBand("-16,6 -11,3.7 0,4.3 10,3.7 14,8", 0.8, 0.18),
-      ANKLE.createBand("-20,31 -9,27 3,25 18,29", 1, 0.06),
-      ANKLE.createBand("0,-14 0,14 2,48", 11, 0.14),
+      ANKLE.createBand("-20,31 -9,27 3,25 18,29", 1, 0.08),
+      ANKLE.createBand("0,-14 0,8 1,26", 10, 0.07),
+      ANKLE.createBand("-24,36 0,45 26,42", 5, -0.12),
     ],
   ),
   endRoundness: 0.25,
+  cortexProfile: [
+    [366, 0.4],
+    [388, 0.05],
+  ],
+  edgeFadeMm: 0.2,
 };
 
 const CALCANEUS = ANKLE.createCancellousBone(
   "-23,35 -12,27 4,26 18,31 18,43 10,54 5,74 -8,86 -24,80 -29,58",
-  0.8,
+  0.75,
 );
 const NAVICULAR = ANKLE.createCancellousBone("-8,44 2,37 16,38 27,47 28,56 17,59 2,58 -7,54", 1);
 const CUBOID = ANKLE.createCancellousBone("-31,57 -20,52 -9,58 -8,74 -18,84 -34,78", 0.6);

@@ -4,7 +4,7 @@ import type { Bone, DensityBand } from "./model";
 
 const MIDLINE_X = HIP.origin.x + 92;
 
-export function mirrorContour(contour: Contour): Contour {
+function mirrorContour(contour: Contour): Contour {
   return transformContour(contour, ({ x, y }) => ({ x: 2 * MIDLINE_X - x, y }));
 }
 

@@ -2,7 +2,7 @@ import { parseContour, type Contour } from "../../../src/core/geometry/contour";
 import { CONDYLES, HIP } from "./landmarks";
 
 /** A solid whose horizontal cross-sections are circles. */
-export interface SoftTissueVolume {
+interface SoftTissueVolume {
   outline: Contour;
   /** In addition to that of the volumes that enclose it. */
   attenuationPerMm: number;

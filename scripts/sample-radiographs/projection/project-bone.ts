@@ -9,9 +9,9 @@ import { computeSignedDistances, flattenContour } from "./rasterize";
 
 const CORTICAL_ATTENUATION_PER_MM = 0.03;
 const CANCELLOUS_ATTENUATION_PER_MM = 0.008;
-const TRABECULAR_CONTRAST = 0.0075;
+const TRABECULAR_CONTRAST = 0.0098;
 const BAND_TEXTURE_CONTRAST = 0.15;
-const MOTTLE_CONTRAST = 0.045;
+const MOTTLE_CONTRAST = 0.055;
 const SURFACE_ROUGHNESS_MM = 0.11;
 /** Bands fade out where the bone is thinner than this, so that they end at its silhouette. */
 const BAND_FADE_DEPTH_MM = 8;
@@ -29,6 +29,7 @@ export function projectBone(bone: Bone): Layer {
   const edges = bone.outlines.flatMap((outline) => flattenContour(outline, true));
   const maxDistanceMm =
     (bone.edgeFadeMm ?? 1) + 1.2 * Math.max(...bone.cortexProfile.map(([, thicknessMm]) => thicknessMm));
+  // Pixels at the distance limit are far from the surface, and need no roughness.
   const outerDistances = computeSignedDistances(edges, maxDistanceMm).map((distance, index) =>
     Math.abs(distance) < maxDistanceMm - 0.1
       ? distance + SURFACE_ROUGHNESS_MM * sampleFractalNoise(getPixelCenter(index), 7)

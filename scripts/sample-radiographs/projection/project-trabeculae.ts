@@ -12,9 +12,9 @@ import { createRandomGenerator } from "./noise";
 import { flattenContour, type Edge } from "./rasterize";
 
 const STRUTS_PER_PIXEL = 0.14;
-const TRANSVERSE_FRACTION = 0.42;
-const ANGULAR_SPREAD_DEG = 30;
-const STRUT_LENGTHS_MM = { longitudinal: 3.6, transverse: 1.8 };
+const TRANSVERSE_FRACTION = 0.5;
+const LONGITUDINAL_STRUT = { meanLengthMm: 4, angleDeg: 0, spreadDeg: 34 };
+const TRANSVERSE_STRUT = { meanLengthMm: 1.6, angleDeg: 90, spreadDeg: 120 };
 
 /** Returns the unit mean direction of `edges`, weighted by proximity. Doubled angles make it independent of their sense. */
 function interpolateDirection(edges: readonly Edge[], point: Point): Point {
@@ -47,12 +47,12 @@ export function projectTrabeculae(depths: Layer, trajectories: readonly Contour[
   const texture = createLayer();
   for (let index = 0; index < depths.length; index++) {
     if (depths[index] === 0 || getRandom() > STRUTS_PER_PIXEL) continue;
-    const isTransverse = getRandom() < TRANSVERSE_FRACTION;
+    const { meanLengthMm, angleDeg, spreadDeg } =
+      getRandom() < TRANSVERSE_FRACTION ? TRANSVERSE_STRUT : LONGITUDINAL_STRUT;
     const direction = rotateVector(
       interpolateDirection(edges, getPixelCenter(index)),
-      (isTransverse ? 90 : 0) + (getRandom() - 0.5) * ANGULAR_SPREAD_DEG,
+      angleDeg + (getRandom() - 0.5) * spreadDeg,
     );
-    const meanLengthMm = STRUT_LENGTHS_MM[isTransverse ? "transverse" : "longitudinal"];
     const lengthPx = meanLengthMm * PX_PER_MM * (0.5 + getRandom());
     const amplitude = 2 * getRandom() - 1;
     const jitter = { x: getRandom(), y: getRandom() };
