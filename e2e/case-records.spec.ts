@@ -1,5 +1,6 @@
 import { buildMeasurement } from "../dev/seed/measurement-builders";
 import { buildCase, buildImage } from "../dev/seed/record-builders";
+import { chooseFiles, saveImages } from "./support/add-image";
 import { expect, test } from "./support/test";
 
 test("acceptance check 1: a fresh install shows an empty library", async ({ app }) => {
@@ -37,7 +38,7 @@ test("acceptance check 11: deleting a case removes its rows and files", async ({
   await app.tapButton(/^Right knee HTO/);
   await app.tapButton("Case actions");
   await app.tapButton("Delete case");
-  await expect(app.getText(/Everything in it goes too: 1 image, 1 measurement/)).toBeVisible();
+  await expect(app.getText("Everything in it goes too: • 1 image • 1 measurement")).toBeVisible();
   await app.tapButton("Delete case");
 
   await expect(app.getText("No cases yet")).toBeVisible();
@@ -55,4 +56,30 @@ test("a new case is still there after a restart", async ({ app, page }) => {
   await page.goto("/");
 
   await expect(app.getButton(/^Left knee DFO/)).toBeVisible();
+});
+
+test("saving scrolls to the first invalid field", async ({ app, page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await app.startApp({ path: "/case-editor" });
+  await page.getByLabel("Age", { exact: true }).fill("130");
+  await page.getByLabel("Notes").tap();
+
+  await app.tapButton("Save case");
+
+  await expect(app.getText("Enter a label for this case.")).toBeInViewport();
+});
+
+test("an image added from a half-written follow-up is saved with it", async ({ app, page }) => {
+  await app.startApp({ cases: [buildCase()] });
+  await app.tapButton(/^Right knee HTO/);
+  await app.tapButton("Add follow-up");
+  await page.getByLabel("Outcome").fill("United");
+
+  await app.tapButton("Add new image");
+  await chooseFiles(app, "assets/sample/postop-thumbnail.jpg");
+  await saveImages(app);
+  await expect(page.getByRole("checkbox")).toBeChecked();
+  await app.tapButton("Save follow-up");
+
+  await expect(app.getButton(/United 1 image$/)).toBeVisible();
 });

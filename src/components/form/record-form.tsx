@@ -1,10 +1,11 @@
 import History from "lucide-react-native/icons/history";
 import Trash from "lucide-react-native/icons/trash-2";
-import { useRef, useState, type ReactElement, type ReactNode } from "react";
+import { useState, type ReactElement, type ReactNode } from "react";
 import { Form, type FormRenderProps } from "react-final-form";
 import { useTranslation } from "react-i18next";
-import { AccessibilityInfo, Keyboard, StyleSheet, View, type ScrollView } from "react-native";
+import { AccessibilityInfo, Keyboard, StyleSheet, View } from "react-native";
 import type { DraftScope } from "../../core/drafts/draft-repository";
+import type { FormErrors } from "../../core/forms/form-values";
 import { useCommand } from "../../hooks/use-command";
 import { useDraftAutosave } from "../../hooks/use-draft-autosave";
 import { useExitGuard } from "../../hooks/use-exit-guard";
@@ -18,6 +19,7 @@ import { Screen } from "../screen";
 import { ScreenHeader } from "../screen-header";
 import { ScrollBody } from "../scroll-body";
 import { FieldAnchorContext } from "./field-anchor";
+import { useFormScroll } from "./use-form-scroll";
 
 interface RecordFormProps<Values, Result> {
   title: string;
@@ -29,7 +31,7 @@ interface RecordFormProps<Values, Result> {
   draftValues: Values | null;
   draftScope: DraftScope;
   /** Returns a message for each invalid field. */
-  validateValues: (values: Values) => Partial<Record<keyof Values, string>>;
+  validateValues: (values: Values) => FormErrors<Values>;
   saveValues: (values: Values) => Promise<Result>;
   /** Leaves the screen; by default it goes back. */
   onSaved?: (result: Result) => void;
@@ -78,10 +80,11 @@ function FormScreen<Values extends object, Result>({
 }: RecordFormProps<Values, Result> & Pick<FormRenderProps<Values>, "form">): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const scrollRef = useRef<ScrollView>(null);
-  const contentRef = useRef<View>(null);
+  const { scrollRef, contentRef, scrollToView } = useFormScroll();
   const [anchors] = useState(() => new Map<string, View | null>());
-  const [isDraftRestored, setIsDraftRestored] = useState(draftValues !== null);
+  const [isDraftRestored, setIsDraftRestored] = useState(
+    draftValues !== null && hasChangedField(draftValues, savedValues),
+  );
   // The screen still takes taps while it slides out.
   const [isClosing, setIsClosing] = useState(false);
 
@@ -99,8 +102,8 @@ function FormScreen<Values extends object, Result>({
   function revealFirstError(): void {
     const { errors = {} } = form.getState();
     const name = [...anchors.keys()].find((fieldName) => errors[fieldName] !== undefined);
-    if (name === undefined || contentRef.current === null) return;
-    anchors.get(name)?.measureLayout(contentRef.current, (_x, y) => scrollRef.current?.scrollTo({ y }));
+    if (name === undefined) return;
+    scrollToView(anchors.get(name));
     AccessibilityInfo.announceForAccessibility(errors[name]);
   }
 

@@ -2,7 +2,7 @@ import { useField } from "react-final-form";
 
 interface FormField<Value> {
   value: Value;
-  /** Undefined until the user has left the field or tried to save. */
+  /** Undefined until the user has edited and left the field, or tried to save. */
   error: string | undefined;
   onChange: (value: Value) => void;
   onBlur: () => void;

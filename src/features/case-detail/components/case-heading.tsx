@@ -21,19 +21,21 @@ export function CaseHeading({ caseRecord }: { caseRecord: Case }): ReactElement 
   ]);
   return (
     <View style={styles.heading}>
-      <View>
-        <View style={styles.titleRow}>
-          <AppText role="heading" variant="title" style={styles.title}>
-            {label}
-          </AppText>
-          <StatusBadge status={status} />
-        </View>
+      <View style={styles.identity}>
+        <AppText role="heading" variant="title">
+          {label}
+        </AppText>
         {diagnosis !== null && (
           <AppText variant="bodyStrong" color="textSecondary" numberOfLines={4}>
             {diagnosis}
           </AppText>
         )}
-        <AppText color="textSecondary">{details}</AppText>
+        <View style={styles.statusRow}>
+          <AppText color="textSecondary" style={styles.details}>
+            {details}
+          </AppText>
+          <StatusBadge status={status} />
+        </View>
       </View>
       {isSample && <Banner tone="primary" icon={FlaskConical} message={t("sampleNotice")} />}
     </View>
@@ -42,14 +44,14 @@ export function CaseHeading({ caseRecord }: { caseRecord: Case }): ReactElement 
 
 const styles = StyleSheet.create({
   heading: { gap: spacing.sm },
-  titleRow: {
+  identity: { gap: spacing.xxs },
+  statusRow: {
     flexDirection: "row",
     flexWrap: "wrap",
     alignItems: "center",
     justifyContent: "space-between",
     columnGap: spacing.md,
     rowGap: spacing.xs,
-    marginBottom: spacing.xxs,
   },
-  title: { flexShrink: 1 },
+  details: { flexShrink: 1 },
 });

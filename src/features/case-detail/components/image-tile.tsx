@@ -5,7 +5,6 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "../../../components/app-text";
 import { Icon } from "../../../components/icon";
 import { Touchable } from "../../../components/touchable";
-import { joinDetails } from "../../../core/i18n/join-details";
 import { useFormatter } from "../../../core/preferences/preferences-provider";
 import { useAppNavigation } from "../../../navigation/routes";
 import { palettes, radii, sizes, spacing } from "../../../theme/tokens";
@@ -23,15 +22,19 @@ export function ImageTile({ image, position }: ImageTileProps): ReactElement {
   const { formatDate } = useFormatter();
   const navigation = useAppNavigation();
   const name = t("images.name", { stage: t(`common:stages.${image.stage}`), position });
-  const caption = joinDetails([image.caption, image.takenAt && formatDate(image.takenAt)]);
   return (
-    <View style={styles.tile}>
+    <View>
       <Touchable aria-label={name} onPress={() => navigation.navigate("Workspace", { imageId: image.id })}>
         <ImageThumbnail path={image.thumbPath} style={styles.thumbnail} />
       </Touchable>
-      {caption !== "" && (
-        <AppText variant="small" color="textMuted" numberOfLines={2}>
-          {caption}
+      {image.takenAt !== null && (
+        <AppText variant="smallStrong" color="textSecondary">
+          {formatDate(image.takenAt)}
+        </AppText>
+      )}
+      {image.caption !== null && (
+        <AppText variant="small" color="textMuted" numberOfLines={1}>
+          {image.caption}
         </AppText>
       )}
       <Touchable
@@ -48,10 +51,10 @@ export function ImageTile({ image, position }: ImageTileProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  tile: { gap: spacing.xs },
   thumbnail: {
     width: "100%",
     aspectRatio: 1,
+    marginBottom: spacing.xs,
   },
   detailsButton: {
     position: "absolute",

@@ -3,13 +3,15 @@ import ImagePlus from "lucide-react-native/icons/image-plus";
 import Plus from "lucide-react-native/icons/plus";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
 import { AppText } from "../../../components/app-text";
 import { Button } from "../../../components/button";
 import { PagedItems } from "../../../components/paged-items";
 import { Section } from "../../../components/section";
-import { TileGrid } from "../../../components/tile-grid";
+import { getColumnsWidth, TileGrid } from "../../../components/tile-grid";
 import { joinDetails } from "../../../core/i18n/join-details";
 import { useAppNavigation } from "../../../navigation/routes";
+import { spacing } from "../../../theme/tokens";
 import { STAGES, type CaseImage, type Stage } from "../../images/domain/case-image";
 import type { CaseContents } from "../../report/domain/case-contents";
 import { EmptySection } from "./empty-section";
@@ -18,26 +20,28 @@ import { ImageTile } from "./image-tile";
 const COLUMN_COUNT = 3;
 const INITIAL_ROW_COUNT = 2;
 
+/** Spans only the columns that its images fill, so that small stages share a row. */
 function StageImages({ stage, images }: { stage: Stage; images: readonly CaseImage[] }): ReactElement | null {
   const { t } = useTranslation();
   // Newest first, so that an added image is never on a later page.
   const stageImages = images.filter((image) => image.stage === stage).reverse();
   if (stageImages.length === 0) return null;
+  const columnSpan = Math.min(stageImages.length, COLUMN_COUNT);
   return (
-    <>
+    <View style={[styles.stage, { width: getColumnsWidth(columnSpan, COLUMN_COUNT) }]}>
       <AppText role="heading" aria-level={3} variant="label" color="textMuted">
         {joinDetails([t(`stages.${stage}`), String(stageImages.length)])}
       </AppText>
       <PagedItems items={stageImages} initialCount={COLUMN_COUNT * INITIAL_ROW_COUNT}>
         {(visibleImages) => (
-          <TileGrid columnCount={COLUMN_COUNT}>
+          <TileGrid columnCount={columnSpan}>
             {visibleImages.map((image, index) => (
               <ImageTile key={image.id} image={image} position={stageImages.length - index} />
             ))}
           </TileGrid>
         )}
       </PagedItems>
-    </>
+    </View>
   );
 }
 
@@ -58,10 +62,15 @@ export function ImagesSection({ contents }: { contents: CaseContents }): ReactEl
         />
       }
     >
-      {images.length === 0 && <EmptySection icon={ImagePlus} message={t("images.empty")} />}
-      {STAGES.map((stage) => (
-        <StageImages key={stage} stage={stage} images={images} />
-      ))}
+      {images.length === 0 ? (
+        <EmptySection icon={ImagePlus} message={t("images.empty")} />
+      ) : (
+        <View style={styles.stages}>
+          {STAGES.map((stage) => (
+            <StageImages key={stage} stage={stage} images={images} />
+          ))}
+        </View>
+      )}
       {images.length >= 2 && (
         <Button
           variant="link"
@@ -73,3 +82,8 @@ export function ImagesSection({ contents }: { contents: CaseContents }): ReactEl
     </Section>
   );
 }
+
+const styles = StyleSheet.create({
+  stages: { flexDirection: "row", flexWrap: "wrap", rowGap: spacing.md, marginHorizontal: -spacing.xs },
+  stage: { gap: spacing.xs, paddingHorizontal: spacing.xs },
+});

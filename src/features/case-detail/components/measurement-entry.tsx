@@ -31,6 +31,8 @@ export function MeasurementEntry({ records, contents }: MeasurementEntryProps): 
   const { id, imageId, role, referenceId } = measurement;
   const hasCalibratedLength =
     image.pxPerMm !== null && getTool(measurement.tool).values.some(({ unit }) => unit === "mm");
+  const isOnlyImageOfStage = contents.images.filter(({ stage }) => stage === image.stage).length === 1;
+  const imageDate = isOnlyImageOfStage ? null : image.takenAt;
 
   function openMeasurement(): void {
     if (referenceId === null) navigation.navigate("Workspace", { imageId, measurementId: id });
@@ -41,19 +43,11 @@ export function MeasurementEntry({ records, contents }: MeasurementEntryProps): 
     <MeasurementCard
       measurement={measurement}
       context={context}
-      detail={joinDetails([
-        t(`stages.${image.stage}`),
-        image.takenAt && context.formatter.formatDate(image.takenAt),
-      ])}
+      detail={joinDetails([t(`stages.${image.stage}`), imageDate && context.formatter.formatDate(imageDate)])}
       findings={listDerivedFindings(measurements, context)}
       onPress={openMeasurement}
       onCalibrate={() => navigation.navigate("Calibration", { imageId })}
     >
-      {hasCalibratedLength && (
-        <AppText variant="caption" color="textMuted">
-          {describeCalibrationSource(image.calibration, t, context.formatter)}
-        </AppText>
-      )}
       <View style={styles.footer}>
         <View style={styles.links}>
           {role === "reference" && (
@@ -63,6 +57,11 @@ export function MeasurementEntry({ records, contents }: MeasurementEntryProps): 
               label={t("caseDetail:measurements.practice")}
               onPress={() => navigation.navigate("Practice", { referenceId: id })}
             />
+          )}
+          {hasCalibratedLength && (
+            <AppText variant="caption" color="textMuted">
+              {describeCalibrationSource(image.calibration, t, context.formatter)}
+            </AppText>
           )}
         </View>
         <MeasurementMenu measurement={measurement} contents={contents} onOpen={openMeasurement} />
@@ -79,5 +78,12 @@ const useStyles = createStylesHook((palette) => ({
     borderTopWidth: 1,
     borderTopColor: palette.divider,
   },
-  links: { flex: 1, flexDirection: "row", flexWrap: "wrap", columnGap: spacing.gutter },
+  links: {
+    flex: 1,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    alignContent: "center",
+    columnGap: spacing.gutter,
+  },
 }));

@@ -11,6 +11,7 @@ import { ScreenHeader } from "../../../components/screen-header";
 import { useDatabaseQuery } from "../../../core/storage/database-query";
 import type { ScreenProps } from "../../../navigation/routes";
 import { sizes, spacing, typography } from "../../../theme/tokens";
+import { CaseDropTarget } from "../../images/components/case-drop-target";
 import { loadCaseContents } from "../../report/data/load-case-contents";
 import { CaseMenu } from "../components/case-menu";
 import { CaseSections } from "../components/case-sections";
@@ -25,6 +26,11 @@ export default function CaseDetailScreen({ route, navigation }: ScreenProps<"Cas
   const query = useDatabaseQuery(["caseDetail", caseId], (database) => loadCaseContents(database, caseId));
   const [isHeadingVisible, setIsHeadingVisible] = useState(true);
 
+  function handleScroll(offsetY: number): void {
+    // A covered screen reports an offset of 0 on the desktop.
+    if (navigation.isFocused()) setIsHeadingVisible(offsetY < typography.title.lineHeight);
+  }
+
   if (query.data === undefined) return <QueryStateScreen query={query} />;
   const contents = query.data;
   const nextStep = getNextStep(contents);
@@ -37,33 +43,34 @@ export default function CaseDetailScreen({ route, navigation }: ScreenProps<"Cas
     />
   );
   return (
-    <Screen
-      header={
-        <ScreenHeader
-          isTransparent={isHeadingVisible}
-          title={isHeadingVisible ? undefined : contents.caseRecord.label}
-        >
-          <IconButton
-            icon={Pencil}
-            label={t("cases:editor.editTitle")}
-            onPress={() => navigation.navigate("CaseEditor", { caseId })}
-          />
-          <CaseMenu caseRecord={contents.caseRecord} />
-        </ScreenHeader>
-      }
-      secondaryAction={nextStep !== null && exportButton}
-      mainAction={nextStep === null ? exportButton : <NextStepButton step={nextStep} contents={contents} />}
-    >
-      <ScrollView
-        onScroll={(event) =>
-          setIsHeadingVisible(event.nativeEvent.contentOffset.y < typography.title.lineHeight)
+    <>
+      <Screen
+        header={
+          <ScreenHeader
+            isTransparent={isHeadingVisible}
+            title={isHeadingVisible ? undefined : contents.caseRecord.label}
+          >
+            <IconButton
+              icon={Pencil}
+              label={t("cases:editor.editTitle")}
+              onPress={() => navigation.navigate("CaseEditor", { caseId })}
+            />
+            <CaseMenu caseRecord={contents.caseRecord} />
+          </ScreenHeader>
         }
-        scrollEventThrottle={SCROLL_EVENT_INTERVAL_MS}
-        contentContainerStyle={styles.content}
+        secondaryAction={nextStep !== null && exportButton}
+        mainAction={nextStep === null ? exportButton : <NextStepButton step={nextStep} contents={contents} />}
       >
-        <CaseSections contents={contents} />
-      </ScrollView>
-    </Screen>
+        <ScrollView
+          onScroll={(event) => handleScroll(event.nativeEvent.contentOffset.y)}
+          scrollEventThrottle={SCROLL_EVENT_INTERVAL_MS}
+          contentContainerStyle={styles.content}
+        >
+          <CaseSections contents={contents} />
+        </ScrollView>
+      </Screen>
+      <CaseDropTarget caseId={caseId} />
+    </>
   );
 }
 

@@ -1,7 +1,8 @@
-import { useState, type ReactElement } from "react";
+import { useEffect, useRef, useState, type ReactElement } from "react";
 import { FlatList, StyleSheet, useWindowDimensions, View, type DimensionValue } from "react-native";
 import { useWindowLayout } from "../../../hooks/use-window-layout";
 import { sizes, spacing } from "../../../theme/tokens";
+import type { CaseFilter } from "../domain/case-filter";
 import type { CaseSummary } from "../domain/case-summary";
 import { useSwipeToDelete } from "../hooks/use-swipe-to-delete";
 import { CaseRow } from "./case-row";
@@ -10,20 +11,29 @@ const MIN_COLUMN_WIDTH = 370;
 const CELL_PADDING = 5;
 
 interface CaseListProps {
+  /** A change of filter scrolls the list to its start. */
+  filter: CaseFilter;
   summaries: readonly CaseSummary[];
   emptyState: ReactElement | null;
   onEndReached: () => void;
 }
 
-export function CaseList({ summaries, emptyState, onEndReached }: CaseListProps): ReactElement {
+export function CaseList({ filter, summaries, emptyState, onEndReached }: CaseListProps): ReactElement {
   const { width } = useWindowDimensions();
   const { isWide } = useWindowLayout();
   const [isLaidOut, setIsLaidOut] = useState(false);
   const SwipeToDelete = useSwipeToDelete(isLaidOut);
   const columnCount = isWide ? Math.floor(Math.min(width, sizes.contentMaxWidth) / MIN_COLUMN_WIDTH) : 1;
   const cellWidth: DimensionValue = `${100 / columnCount}%`;
+  const listRef = useRef<FlatList<CaseSummary>>(null);
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [filter]);
+
   return (
     <FlatList
+      ref={listRef}
       // FlatList cannot change `numColumns` while it is mounted.
       key={columnCount}
       numColumns={columnCount}

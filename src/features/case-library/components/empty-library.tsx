@@ -5,10 +5,12 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "../../../components/button";
 import { MessageState } from "../../../components/message-state";
+import { useAppNavigation } from "../../../navigation/routes";
 import { useAddSampleCase } from "../../sample-case/hooks/use-add-sample-case";
 
 export function EmptyLibrary({ onCreate }: { onCreate: () => void }): ReactElement {
   const { t } = useTranslation(["cases", "sample"]);
+  const navigation = useAppNavigation();
   const { addSampleCase, isAdding } = useAddSampleCase();
   return (
     <MessageState icon={FolderOpen} title={t("library.empty.title")} message={t("library.empty.message")}>
@@ -19,6 +21,11 @@ export function EmptyLibrary({ onCreate }: { onCreate: () => void }): ReactEleme
         label={t("sample:add")}
         isBusy={isAdding}
         onPress={addSampleCase}
+      />
+      <Button
+        variant="link"
+        label={t("library.empty.restore")}
+        onPress={() => navigation.navigate("Backup")}
       />
     </MessageState>
   );

@@ -49,7 +49,7 @@ export function SwipeToDelete({
   }
 
   return (
-    <GestureHandlerRootView style={styles.fill}>
+    <GestureHandlerRootView testID="swipe-to-delete" style={styles.fill}>
       <Swipeable
         overshootRight={false}
         renderRightActions={(_progress, _translation, swipeable) => renderAction(swipeable)}

@@ -46,6 +46,7 @@ export default function CaseLibraryScreen({ navigation }: ScreenProps<"CaseLibra
     );
     return (
       <CaseList
+        filter={filter}
         summaries={listQuery.data}
         emptyState={isFilterEmpty(filter) ? null : noMatches}
         // Without `cancelRefetch: false` this would abort the reload that follows a commit.

@@ -18,8 +18,8 @@ export function useDeleteCase(
   return useCommand(async () => {
     const counts = await countCaseRecords(storage.database, id);
     const records = CASE_RECORD_KINDS.filter((kind) => counts[kind] > 0)
-      .map((kind) => t(`deletion.records.${kind}`, { count: counts[kind] }))
-      .join(", ");
+      .map((kind) => "• " + t(`deletion.records.${kind}`, { count: counts[kind] }))
+      .join("\n");
     const isConfirmed = await requestConfirmation({
       title: t("deletion.title", { label }),
       message: records === "" ? t("deletion.emptyMessage") : t("deletion.message", { records }),

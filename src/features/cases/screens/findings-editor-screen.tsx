@@ -60,6 +60,7 @@ export default function FindingsEditorScreen({ route }: ScreenProps<"FindingsEdi
           name="text"
           label={t("cases:findings.text")}
           placeholder={t("cases:findings.textPlaceholder")}
+          numberOfLines={9}
           multiline
         />
         <FormTextField
