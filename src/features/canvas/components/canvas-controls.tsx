@@ -42,7 +42,7 @@ interface CanvasControlsProps extends CanvasSlots {
   onCornerLayout: (corner: Corner, size: Size) => void;
 }
 
-/** In a lower viewport the buttons form a row. */
+/** In a lower viewport the buttons form two columns. */
 const MIN_COLUMN_HEIGHT = 330;
 const MIN_BLEND_MODE_API_LEVEL = 29;
 
@@ -53,7 +53,7 @@ export const CanvasControls = memo(function CanvasControls(props: CanvasControls
   const isHintVisible = useStylusStore((state) => state.isHintVisible);
   const isAdjusted = useDisplaySettings(filePath) !== DEFAULT_DISPLAY_SETTINGS;
   const hasBlendModes = Platform.OS !== "android" || Platform.Version >= MIN_BLEND_MODE_API_LEVEL;
-  const isRow = viewportHeight < MIN_COLUMN_HEIGHT;
+  const hasTwoColumns = viewportHeight < MIN_COLUMN_HEIGHT;
 
   function getToggleProps(control: OpenControl): { isOn: boolean; onPress: () => void } {
     const isOn = openControl === control;
@@ -78,39 +78,37 @@ export const CanvasControls = memo(function CanvasControls(props: CanvasControls
       {renderCorner("topLeft", props.topLeft)}
       {renderCorner(
         "topRight",
-        <View style={[styles.group, isRow ? styles.underButtons : styles.besideButtons]}>
+        <>
           {props.topRight}
-          <View style={[styles.group, isRow && styles.buttonRow]}>
-            <IconButton variant="outlined" icon={Scan} label={t("fitImage")} onPress={props.onFit} />
-            {hasBlendModes && (
-              <IconButton
-                variant="outlined"
-                icon={Contrast}
-                color={isAdjusted ? "primary" : "text"}
-                label={t("display.toggle")}
-                {...getToggleProps("display")}
-              />
-            )}
-            {props.buttons}
-            {stylusMode.isAvailable && (
-              <IconButton
-                variant="outlined"
-                icon={PenTool}
-                label={t("stylus.toggle")}
-                isOn={stylusMode.isOn}
-                onPress={stylusMode.toggleMode}
-              />
-            )}
-            {canNudge && (
-              <IconButton
-                variant="outlined"
-                icon={Move}
-                label={t("nudge.toggle")}
-                {...getToggleProps("nudge")}
-              />
+          <View style={[styles.group, hasTwoColumns && styles.columns]}>
+            <View style={styles.group}>
+              <IconButton variant="outlined" icon={Scan} label={t("fitImage")} onPress={props.onFit} />
+              {hasBlendModes && (
+                <IconButton
+                  variant="outlined"
+                  icon={Contrast}
+                  color={isAdjusted ? "primary" : "text"}
+                  label={t("display.toggle")}
+                  {...getToggleProps("display")}
+                />
+              )}
+            </View>
+            {(Boolean(props.buttons) || stylusMode.isAvailable) && (
+              <View style={styles.group}>
+                {props.buttons}
+                {stylusMode.isAvailable && (
+                  <IconButton
+                    variant="outlined"
+                    icon={PenTool}
+                    label={t("stylus.toggle")}
+                    isOn={stylusMode.isOn}
+                    onPress={stylusMode.toggleMode}
+                  />
+                )}
+              </View>
             )}
           </View>
-        </View>,
+        </>,
       )}
       {renderCorner(
         "bottomLeft",
@@ -118,7 +116,17 @@ export const CanvasControls = memo(function CanvasControls(props: CanvasControls
       )}
       {renderCorner(
         "bottomRight",
-        canNudge && openControl === "nudge" && <NudgePad onNudge={props.onNudge} />,
+        canNudge && (
+          <>
+            {openControl === "nudge" && <NudgePad onNudge={props.onNudge} />}
+            <IconButton
+              variant="outlined"
+              icon={Move}
+              label={t("nudge.toggle")}
+              {...getToggleProps("nudge")}
+            />
+          </>
+        ),
       )}
       {isHintVisible && stylusMode.isOn && (
         <View style={[floatingStyles.card, styles.hint]}>
@@ -132,15 +140,19 @@ export const CanvasControls = memo(function CanvasControls(props: CanvasControls
 });
 
 const styles = StyleSheet.create({
-  corner: { position: "absolute", pointerEvents: "box-none" },
+  corner: {
+    position: "absolute",
+    flexDirection: "row",
+    alignItems: "flex-start",
+    gap: spacing.sm,
+    pointerEvents: "box-none",
+  },
   topLeft: { top: CORNER_MARGIN, left: CORNER_MARGIN },
   topRight: { top: CORNER_MARGIN, right: CORNER_MARGIN },
   bottomLeft: { bottom: CORNER_MARGIN, left: CORNER_MARGIN },
   bottomRight: { bottom: CORNER_MARGIN, right: CORNER_MARGIN },
   group: { gap: spacing.sm, pointerEvents: "box-none" },
-  besideButtons: { flexDirection: "row", alignItems: "flex-start" },
-  underButtons: { flexDirection: "column-reverse", alignItems: "flex-end" },
-  buttonRow: { flexDirection: "row-reverse" },
+  columns: { flexDirection: "row-reverse" },
   hint: {
     position: "absolute",
     bottom: CORNER_MARGIN,

@@ -2,7 +2,7 @@ import ChevronDown from "lucide-react-native/icons/chevron-down";
 import ChevronUp from "lucide-react-native/icons/chevron-up";
 import { useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { PanResponder, ScrollView, StyleSheet, View } from "react-native";
+import { PanResponder, ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import { AppText } from "../../../components/app-text";
 import { Icon } from "../../../components/icon";
 import { Touchable } from "../../../components/touchable";
@@ -19,6 +19,9 @@ export interface PanelContent {
 }
 
 const SWIPE_DISTANCE = 12;
+/** The bottom panel's maximum height as a fraction of the window's. */
+const HEIGHT_RATIO = 0.52;
+const EXPANDED_HEIGHT_RATIO = 0.64;
 
 function ExpandControl({
   isExpanded,
@@ -59,10 +62,11 @@ export function CanvasPanel({
   isAtSide,
 }: PanelContent & { isAtSide: boolean }): ReactElement {
   const [isExpanded, setIsExpanded] = useState(false);
+  const maxHeight = useWindowDimensions().height * (isExpanded ? EXPANDED_HEIGHT_RATIO : HEIGHT_RATIO);
   const isExpandable = !isAtSide && Boolean(details);
   if (isExpanded && !details) setIsExpanded(false);
   return (
-    <View style={isAtSide ? styles.side : [styles.bottom, isExpanded && styles.expanded]}>
+    <View style={isAtSide ? styles.side : [styles.bottom, { maxHeight }]}>
       {isExpandable && <ExpandControl isExpanded={isExpanded} onChange={setIsExpanded} />}
       <ScrollView
         key={contentKey}
@@ -80,8 +84,8 @@ export function CanvasPanel({
 
 const styles = StyleSheet.create({
   side: { width: sizes.sidePanel, maxWidth: "48%", borderLeftWidth: 1, borderColor: palettes.dark.divider },
-  bottom: { maxHeight: "58%", borderTopWidth: 1, borderColor: palettes.dark.divider },
-  expanded: { maxHeight: "72%" },
+  // With the keyboard open, the canvas gives up its height before the panel does.
+  bottom: { flexShrink: 1, borderTopWidth: 1, borderColor: palettes.dark.divider },
   expandControl: {
     minHeight: sizes.touchTarget,
     flexDirection: "row",

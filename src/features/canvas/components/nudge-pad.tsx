@@ -55,7 +55,7 @@ export function NudgePad({ onNudge }: { onNudge: NudgeHandler }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  pad: { flexDirection: "row" },
+  pad: { height: sizes.touchTarget, flexDirection: "row", alignItems: "center" },
   button: {
     width: sizes.touchTarget,
     height: sizes.touchTarget,

@@ -28,14 +28,13 @@ export const ValueLabel = memo(function ValueLabel(props: ValueLabelProps): Reac
       style={[
         transformStyles.positioned,
         styles.label,
-        isDimmed && styles.dimmed,
         { ...getRectStyle(rect), borderRadius: rect.height / 3, borderWidth: overlayScale },
       ]}
     >
       <Text
         allowFontScaling={false}
         numberOfLines={1}
-        style={[styles.text, { color, fontSize: LABEL_FONT_SIZE * overlayScale }]}
+        style={[styles.text, isDimmed && styles.dimmed, { color, fontSize: LABEL_FONT_SIZE * overlayScale }]}
       >
         {text}
       </Text>

@@ -39,7 +39,7 @@ interface Surroundings {
 
 export const LABEL_FONT_SIZE = typography.captionStrong.fontSize;
 const LABEL_HEIGHT = 24;
-const LABEL_PADDING = 5;
+const LABEL_PADDING = 7;
 const LABEL_GAP = 4;
 const POINT_CLEARANCE = 12;
 

@@ -5,7 +5,6 @@ const keyedPointSchema = pointSchema.extend({ key: z.string() });
 
 export const placementSchema = z.object({
   points: z.array(keyedPointSchema),
-  skippedKeys: z.array(z.string()),
   selectedKey: z.string().nullable(),
 });
 
@@ -15,27 +14,22 @@ export type KeyedPoint = z.infer<typeof keyedPointSchema>;
 export type Placement = z.infer<typeof placementSchema>;
 
 export function createPlacement(points: readonly KeyedPoint[] = []): Placement {
-  return { points: [...points], skippedKeys: [], selectedKey: null };
+  return { points: [...points], selectedKey: null };
 }
 
 export function findPoint(placement: Placement, key: string): KeyedPoint | undefined {
   return placement.points.find((point) => point.key === key);
 }
 
-/** Returns the first of `keys` that is neither placed nor skipped, or null when none remains. */
+/** Returns the first of `keys` that is not placed, or null when none remains. */
 export function getNextKey<Key extends string>(placement: Placement, keys: readonly Key[]): Key | null {
-  return keys.find((key) => !findPoint(placement, key) && !placement.skippedKeys.includes(key)) ?? null;
+  return keys.find((key) => !findPoint(placement, key)) ?? null;
 }
 
 export function placeNextPoint(placement: Placement, keys: readonly string[], { x, y }: Point): Placement {
   const key = getNextKey(placement, keys);
   if (key === null) return placement;
   return { ...placement, points: [...placement.points, { key, x, y }], selectedKey: key };
-}
-
-export function skipNextPoint(placement: Placement, keys: readonly string[]): Placement {
-  const key = getNextKey(placement, keys);
-  return key === null ? placement : { ...placement, skippedKeys: [...placement.skippedKeys, key] };
 }
 
 export function movePoint(placement: Placement, key: string, { x, y }: Point): Placement {

@@ -6,11 +6,13 @@ export const LINE_HEIGHT_RATIO = 1.3;
 
 /** Upper bounds of the glyph advances of Source Sans 3 SemiBold, in em. Other characters count as wide. */
 const ADVANCE_CLASSES: readonly (readonly [pattern: RegExp, advance: number])[] = [
-  [/[ .,:;'’ijlI]/, 0.29],
+  [/ /, 0.2],
+  [/[.,:;'’·ijlI]/, 0.3],
   [/[()/°!frt-]/, 0.38],
+  [/[0-9acegsvxyzFJLY+−–]/, 0.52],
   [/[mwMW%@]/, 0.88],
-  [/[0-9a-zß-ÿ+−–]/, 0.56],
-  [/[A-ZÀ-Þ]/, 0.66],
+  [/[a-zà-ÿABCEKPRSTVXZ]/, 0.6],
+  [/[!-~À-ß]/, 0.68],
 ];
 const WIDE_ADVANCE = 1.2;
 

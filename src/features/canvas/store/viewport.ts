@@ -25,8 +25,6 @@ export interface Viewport {
   fitImage: () => void;
   /** `region` is in image pixels. A call before the first layout sets the initial view. */
   focusRegion: (region: Rect) => void;
-  /** Keeps the zoom. `point` is in image pixels. */
-  centerPoint: (point: Point) => void;
   /** `screenPosition` is in viewport points. */
   zoomAt: (screenPosition: Point, zoomFactor: number) => void;
   /** Changes on every frame of a gesture or an animation, without a React render. */
@@ -59,10 +57,6 @@ function fitWholeImage(bounds: ViewBounds): ViewTransform {
   return fitRegion(getImageRect(bounds.image), bounds);
 }
 
-function createPointTarget({ x, y }: Point, scale: number): ViewTarget {
-  return ({ viewport }) => centerRegion({ x, y, width: 0, height: 0 }, scale, viewport);
-}
-
 function isSlightlyTaller(bounds: ViewBounds, reference: ViewBounds): boolean {
   const extraHeight = bounds.viewport.height - reference.viewport.height;
   return (
@@ -78,7 +72,7 @@ function resizeView({ bounds, transform }: SettledView, nextBounds: ViewBounds):
   const { width, height } = bounds.viewport;
   if (width === nextBounds.viewport.width) return transform;
   const center = convertToImage({ x: width / 2, y: height / 2 }, transform);
-  return createPointTarget(center, transform.scale)(nextBounds);
+  return centerRegion({ ...center, width: 0, height: 0 }, transform.scale, nextBounds.viewport);
 }
 
 export function createViewport(): Viewport {
@@ -127,11 +121,6 @@ export function createViewport(): Viewport {
     else if (view) showView({ bounds, transform: resizeView(view, bounds) }, false);
   }
 
-  function centerPoint(point: Point): void {
-    const view = settledView.getState();
-    if (view) setTarget(createPointTarget(point, view.transform.scale));
-  }
-
   function zoomAt(screenPosition: Point, zoomFactor: number): void {
     const view = settledView.getState();
     if (!view) return;
@@ -146,7 +135,6 @@ export function createViewport(): Viewport {
   return {
     fitImage: () => setTarget(fitWholeImage),
     focusRegion: (region) => setTarget((bounds) => fitRegion(region, bounds)),
-    centerPoint,
     zoomAt,
     liveTransform,
     isTouched,
