@@ -1,20 +1,24 @@
 import { memo, useDeferredValue, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
+import { useStore } from "zustand";
 import { AppText } from "../../../components/app-text";
 import { Touchable } from "../../../components/touchable";
 import type { Size } from "../../../core/geometry/rect";
 import { overlayColors, palettes, radii, spacing } from "../../../theme/tokens";
 import { floatingStyles } from "../../canvas/components/floating-styles";
 import { ImageScene } from "../../canvas/components/image-scene";
+import type { Viewport } from "../../canvas/store/viewport";
 import type { PlanSolution } from "../domain/plan-osteotomy";
 import { buildLimbShapes, buildPlanShapes, getLimbRegion, type PlanView } from "../domain/plan-shapes";
 import { buildSegmentLayers } from "../domain/segment-layers";
 import { useDraft, usePlanner, usePlannerState, usePlanSolution } from "../hooks/planner-context";
 
-const MINIMAP_SIZE = { width: 60, height: 148 };
-const COMPACT_MINIMAP_SIZE = { width: 44, height: 108 };
-const MAX_COMPACT_WINDOW_HEIGHT = 700;
+/** Each size leaves room for the view toggle above it. A lower canvas has no minimap. */
+const MINIMAP_SIZES = [
+  { minCanvasHeight: 280, size: { width: 60, height: 148 } },
+  { minCanvasHeight: 190, size: { width: 44, height: 108 } },
+];
 const MINIMAP_OVERLAY_SCALE = 0.6;
 
 interface LimbSceneProps extends Size {
@@ -38,12 +42,23 @@ const LimbScene = memo(function LimbScene({ view, solution, ...sceneProps }: Lim
 });
 
 /** The whole limb in a corner of the canvas. Pressing it zooms to the cuts. */
-export function Minimap({ onPress }: { onPress: () => void }): ReactElement {
+export function Minimap({
+  viewport,
+  onPress,
+}: {
+  viewport: Viewport;
+  onPress: () => void;
+}): ReactElement | null {
   const { t } = useTranslation("osteotomy");
   const view = usePlannerState((state) => state.view);
-  const size = useWindowDimensions().height > MAX_COMPACT_WINDOW_HEIGHT ? MINIMAP_SIZE : COMPACT_MINIMAP_SIZE;
+  const canvasHeight = useStore(
+    viewport.settledView,
+    (settledView) => settledView?.bounds.viewport.height ?? 0,
+  );
+  const size = MINIMAP_SIZES.find(({ minCanvasHeight }) => canvasHeight >= minCanvasHeight)?.size;
   // Deferred, like the panes, so that an overview never delays the frame of a drag.
   const solution = useDeferredValue(usePlanSolution());
+  if (size === undefined) return null;
   return (
     <Touchable
       aria-label={t("showKnee")}

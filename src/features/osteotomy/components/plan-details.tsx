@@ -7,7 +7,7 @@ import { Slider } from "../../../components/slider";
 import { spacing } from "../../../theme/tokens";
 import { ValueRows } from "../../measurement/components/value-rows";
 import { formatValue } from "../../measurement/domain/format-value";
-import { describeDeformity } from "../domain/plan-description";
+import { ANGLE_KEYS, describeDeformity } from "../domain/plan-description";
 import { findNextStep } from "../domain/plan-handles";
 import { getBone, type Bone } from "../domain/procedure";
 import { SEGMENT_WIDTH_RATIO } from "../domain/segment-layers";
@@ -40,6 +40,17 @@ function WedgeTypeRow({ bone }: { bone: Bone }): ReactElement {
       </AppText>
       <WedgeTypeControl bone={bone} />
     </View>
+  );
+}
+
+function SourceAngles(): ReactElement {
+  const { sourceLimb, descriptionContext } = usePlanner();
+  return (
+    <Card>
+      <ValueRows
+        values={ANGLE_KEYS.map((key) => formatValue(key, sourceLimb.alignment[key], descriptionContext))}
+      />
+    </Card>
   );
 }
 
@@ -101,6 +112,7 @@ export const PlanDetails = memo(function PlanDetails(): ReactElement {
           <WedgeTypeRow bone="tibia" />
         </>
       )}
+      {!isPlaced && <SourceAngles />}
       {isPlaced && (
         <>
           <AlignmentDetails />

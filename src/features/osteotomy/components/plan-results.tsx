@@ -4,12 +4,10 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "../../../components/app-text";
 import { spacing, typography } from "../../../theme/tokens";
 import { formatValue } from "../../measurement/domain/format-value";
-import { describeCut, describeRemark } from "../domain/plan-description";
+import { ANGLE_KEYS, describeCut, describeRemark } from "../domain/plan-description";
 import type { SolvedCut } from "../domain/plan-osteotomy";
 import { usePlanner, usePlanSolution } from "../hooks/planner-context";
 import { CalibrateButton } from "./calibrate-button";
-
-const ANGLE_KEYS = ["hka", "mpta", "ldfa"] as const;
 
 interface ResultValueProps {
   name: string;

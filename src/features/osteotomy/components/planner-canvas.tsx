@@ -6,7 +6,12 @@ import { floatingStyles } from "../../canvas/components/floating-styles";
 import { ImageCanvas } from "../../canvas/components/image-canvas";
 import { useStableCallback } from "../../canvas/hooks/use-stable-callback";
 import { useViewport } from "../../canvas/hooks/use-viewport";
-import { buildGuideShapes, buildHandleLabels, getEditorRegion } from "../domain/editor-shapes";
+import {
+  buildGuideShapes,
+  buildHandleLabels,
+  getEditorRegion,
+  getFocusedLevel,
+} from "../domain/editor-shapes";
 import { buildHandles, findNextStep, getSelectedHandleKey } from "../domain/plan-handles";
 import { buildAnnotatedShapes } from "../domain/plan-presentation";
 import { PLAN_VIEWS } from "../domain/plan-shapes";
@@ -44,9 +49,13 @@ export function PlannerCanvas({ hasMinimap }: { hasMinimap: boolean }): ReactEle
   const { placePoint, dragHandle } = useCutGestures(display);
   const { progress, isDisplaced } = useSimulation(solution !== null && view === "after");
 
+  const focusedLevel = getFocusedLevel(draft);
   const focusCuts = useStableCallback(() => viewport.focusRegion(getEditorRegion(draft, sourceLimb)));
-  useEffect(focusCuts, [focusCuts, draft.level]);
-  const minimap = useMemo(() => hasMinimap && <Minimap onPress={focusCuts} />, [hasMinimap, focusCuts]);
+  useEffect(focusCuts, [focusCuts, focusedLevel]);
+  const minimap = useMemo(
+    () => hasMinimap && <Minimap viewport={viewport} onPress={focusCuts} />,
+    [hasMinimap, viewport, focusCuts],
+  );
 
   const handles = buildHandles(draft, display);
   const shapes = solution

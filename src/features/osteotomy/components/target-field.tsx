@@ -68,6 +68,12 @@ export function TargetField({ mode, children }: TargetFieldProps): ReactElement 
 
   return (
     <View>
+      {/* Above the field, where neither the keyboard nor the footer covers it. */}
+      {isInvalid && (
+        <AppText role="alert" variant="caption" color="danger" style={styles.error}>
+          {error}
+        </AppText>
+      )}
       <View style={styles.row}>
         {children}
         <View style={styles.slider}>
@@ -114,11 +120,6 @@ export function TargetField({ mode, children }: TargetFieldProps): ReactElement 
           />
         </View>
       </View>
-      {isInvalid && (
-        <AppText role="alert" variant="caption" color="danger" style={styles.error}>
-          {error}
-        </AppText>
-      )}
     </View>
   );
 }
@@ -128,5 +129,5 @@ const styles = StyleSheet.create({
   slider: { flexGrow: 1, flexBasis: MIN_SLIDER_WIDTH },
   box: { paddingHorizontal: spacing.xs },
   input: { fontFamily: fonts.bodyStrong, textAlign: "center" },
-  error: { textAlign: "right" },
+  error: { marginBottom: spacing.xs, textAlign: "right" },
 });

@@ -6,7 +6,7 @@ import { formatQuantity } from "../../measurement/domain/format-value";
 import type { Cut } from "./cut";
 import { getValgusSign, type MeasuredLimb } from "./limb";
 import type { DescriptionContext } from "./plan-description";
-import { findDraftCut, getDraftProcedure, listBones, type PlanDraft } from "./plan-draft";
+import { findDraftCut, getDraftProcedure, listBones, type Level, type PlanDraft } from "./plan-draft";
 import { FEMORAL_HANDLE_KEYS, findNextStep, listCutSteps, TARGET_HANDLE_KEY } from "./plan-handles";
 import { buildLimbShapes, getKneeRegion } from "./plan-shapes";
 import type { Bone, Cortex } from "./procedure";
@@ -37,9 +37,14 @@ function getExpectedCut(draft: PlanDraft, source: MeasuredLimb, bone: Bone): Cut
   return getUsualCut(source.limb, getDraftProcedure(draft, bone), getExpectedCortex(draft, source, bone));
 }
 
-/** Returns the region that holds the joint line and the usual zones of each bone that `draft` cuts. */
+/** Returns the bone whose cut is being placed or, once every point is placed, the plan's level. */
+export function getFocusedLevel(draft: PlanDraft): Level {
+  return findNextStep(draft)?.bone ?? draft.level;
+}
+
+/** Returns the region that holds the joint line and the usual zones of the focused level. */
 export function getEditorRegion(draft: PlanDraft, source: MeasuredLimb): Rect {
-  const cuts = listBones(draft.level).map((bone) => getExpectedCut(draft, source, bone));
+  const cuts = listBones(getFocusedLevel(draft)).map((bone) => getExpectedCut(draft, source, bone));
   return getKneeRegion(
     source.limb,
     cuts.flatMap((cut) => [cut.hinge, cut.cutEnd]),

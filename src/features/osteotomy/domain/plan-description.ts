@@ -16,7 +16,8 @@ import type { PlanParameters, PlanResult, PlanSolution, SolvedCut } from "./plan
 import type { PlanWarning } from "./plan-warnings";
 import { getBone, getWedgeType, type Bone, type Cortex } from "./procedure";
 
-export const ROW_KEYS = ["hka", "mpta", "ldfa", "weightBearingLine", "mechanicalAxisDeviation"] as const;
+export const ANGLE_KEYS = ["hka", "mpta", "ldfa"] as const;
+export const ROW_KEYS = [...ANGLE_KEYS, "weightBearingLine", "mechanicalAxisDeviation"] as const;
 
 export interface DescriptionContext extends ValueContext {
   /** Accompanies every wedge whose scale is estimated or not corrected for magnification. */
