@@ -1,16 +1,13 @@
 import { strFromU8, unzipSync } from "fflate";
 import sharp from "sharp";
-import {
-  buildAnnotation,
-  buildCaseWithText,
-  convertToSeedRecords,
-  USER_TEXT_COUNT,
-} from "../dev/seed/export-builders";
+import { buildAnnotation } from "../dev/seed/annotation-builders";
+import { buildCaseWithText, convertToSeedRecords, USER_TEXT_COUNT } from "../dev/seed/export-builders";
 import { buildMeasurement, buildPoints } from "../dev/seed/measurement-builders";
 import { buildDoubleLevelPlan } from "../dev/seed/plan-builders";
 import { buildImage } from "../dev/seed/record-builders";
 import { getBoundingRect } from "../src/core/geometry/rect";
 import type { CaseContents } from "../src/features/report/domain/case-contents";
+import { addImages } from "./support/add-image";
 import type { AppDriver } from "./support/app-driver";
 import { exportFile, findPixels, listPdfImages, readPdf, startExport } from "./support/export-driver";
 import { expect, test } from "./support/test";
@@ -73,6 +70,35 @@ test("acceptance check 10: an anonymised case folder is complete and holds no in
   for (const content of [fileName, text, JSON.stringify(metadata), ...entryContents]) {
     expect(content).not.toMatch(/Q\.?Z\.?X\.?W/);
   }
+});
+
+test.describe("an imported photo", () => {
+  /** Imports a 600×400 JPEG that EXIF turns upright, which moves its red dot from (100, 50) to (350, 100). */
+  test.beforeEach(async ({ app }) => {
+    const { caseRecord } = buildCaseWithText("Knee");
+    const svg = `<svg width="600" height="400"><path d="M0 0h600v400H0z" fill="#555"/><circle cx="100" cy="50" r="12" fill="red"/></svg>`;
+    const buffer = await sharp(Buffer.from(svg))
+      .withMetadata({ orientation: 6 })
+      .withExifMerge({ IFD0: { Artist: "SENTINEL" } })
+      .jpeg()
+      .toBuffer();
+    await app.startApp({ cases: [caseRecord], path: `/cases/${caseRecord.id}` });
+    await addImages(app, [{ name: "SENTINEL.jpg", mimeType: "image/jpeg", buffer }]);
+    await app.tapButton("Export");
+  });
+
+  test("is exported without its file name and metadata", async ({ app }) => {
+    const entries = unzipSync((await exportFile(app, "ZIP")).bytes);
+    const contents = Object.entries(entries).map(([name, bytes]) => name + strFromU8(bytes, true));
+    expect(contents.join() + JSON.stringify(await readPdf(entries["report.pdf"]))).not.toContain("SENTINEL");
+  });
+
+  test("is exported in the orientation that the screen shows", async ({ app }) => {
+    const { x, y, width, height } = getBoundingRect(
+      await findPixels((await exportFile(app, "PNG")).bytes, isRed),
+    );
+    expect(Math.hypot(x + width / 2 - 350, y + height / 2 - 100)).toBeLessThan(1);
+  });
 });
 
 test.describe("on a dense display", () => {
@@ -197,4 +223,11 @@ test("a blank capture offers to try again", async ({ app, page }) => {
   await page.addStyleTag({ content: "[data-testid=capture-view] > * { opacity: 0 }" });
   await startExport(app, "PNG");
   await expect(app.getButton("Try again")).toBeVisible();
+});
+
+test("an area hidden from the preview is absent from the next export", async ({ app }) => {
+  await openExport(app, buildPlainCase(400, 400));
+  for (const name of [/^Hide area/, "Add area", "Save"]) await app.tapButton(name);
+  const blackPixels = await findPixels((await exportFile(app, "PNG")).bytes, (red) => red === 0);
+  expect(blackPixels.length).toBeGreaterThan(1000);
 });

@@ -1,27 +1,13 @@
-import type { Annotation } from "../../src/features/annotation/domain/annotation";
 import type { CaseImage } from "../../src/features/images/domain/case-image";
 import type { CaseContents } from "../../src/features/report/domain/case-contents";
+import { buildAnnotation } from "./annotation-builders";
 import type { SeedRecords } from "./insert-records";
 import { buildMeasurement } from "./measurement-builders";
 import { buildPlan } from "./plan-builders";
-import { buildCase, buildFollowUp, buildImage, createSeedId, SEED_INSTANT } from "./record-builders";
+import { buildCase, buildFollowUp, buildImage } from "./record-builders";
 
 /** The number of times that `buildCaseWithText` uses its text. */
 export const USER_TEXT_COUNT = 10;
-
-export function buildAnnotation(image: CaseImage, overrides: Partial<Annotation>): Annotation {
-  return {
-    id: createSeedId(),
-    imageId: image.id,
-    kind: "text",
-    geometry: { points: [{ x: 500, y: 600 }] },
-    text: null,
-    color: "#FFFFFF",
-    width: 2,
-    createdAt: SEED_INSTANT,
-    ...overrides,
-  };
-}
 
 /** A planned case of patient QZ, aged 54, with `text` in every field that the user can write. */
 export function buildCaseWithText(text: string, imageOverrides: Partial<CaseImage> = {}): CaseContents {
@@ -40,7 +26,7 @@ export function buildCaseWithText(text: string, imageOverrides: Partial<CaseImag
     findings: { caseId: caseRecord.id, procedureDate: "2026-11-02", text, implants: text },
     images: [image],
     measurements: [measurement],
-    annotations: [buildAnnotation(image, { text })],
+    annotations: [buildAnnotation(image, { kind: "text", geometry: { points: [{ x: 500, y: 600 }] }, text })],
     plans: [buildPlan(measurement, image)],
     followUps: [buildFollowUp(caseRecord, { intervalLabel: text, outcome: text, romDeg: 120, pain: 0 })],
   };

@@ -29,6 +29,7 @@ export function FormatPicker({ value, onChange, hasImages, isDisabled }: FormatP
           return (
             <OptionTile
               key={format}
+              direction="column"
               title={t(`formats.${format}.title`)}
               details={isUnavailable ? t("formats.noImages") : format.toUpperCase()}
               isSelected={format === value}
@@ -50,6 +51,6 @@ export function FormatPicker({ value, onChange, hasImages, isDisabled }: FormatP
 
 const styles = StyleSheet.create({
   picker: { gap: spacing.sm },
-  row: { flexDirection: "row", gap: spacing.sm },
-  tile: { flex: 1, paddingTop: spacing.md },
+  row: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
+  tile: { flexGrow: 1, minWidth: "30%" },
 });

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from "react";
-import type { StyleProp, ViewStyle } from "react-native";
+import { View, type StyleProp, type ViewStyle } from "react-native";
 import { AppText } from "../../../components/app-text";
 import { Touchable } from "../../../components/touchable";
 import { createStylesHook } from "../../../theme/surface";
@@ -8,6 +8,8 @@ import { radii, spacing } from "../../../theme/tokens";
 interface OptionTileProps {
   title: string;
   details: string;
+  /** Where the text goes: under `children` or beside them. */
+  direction: "column" | "row";
   isSelected: boolean;
   isDisabled: boolean;
   onPress: () => void;
@@ -19,6 +21,7 @@ interface OptionTileProps {
 export function OptionTile({
   title,
   details,
+  direction,
   isSelected,
   isDisabled,
   onPress,
@@ -26,21 +29,25 @@ export function OptionTile({
   children,
 }: OptionTileProps): ReactElement {
   const styles = useStyles();
+  const textStyle = direction === "column" && styles.centeredText;
   return (
     <Touchable
       role="radio"
       aria-checked={isSelected}
       disabled={isDisabled}
       onPress={() => onPress()}
-      style={[styles.tile, isSelected && styles.selected, style]}
+      style={[styles.tile, styles[direction], isSelected && styles.selected, style]}
     >
       {children}
-      <AppText variant="bodyStrong" color={isSelected ? "onPrimary" : "text"} style={styles.title}>
-        {title}
-      </AppText>
-      <AppText variant="small" color={isSelected ? "onPrimary" : "textMuted"} style={styles.details}>
-        {details}
-      </AppText>
+      <View style={styles.texts}>
+        {" "}
+        <AppText variant="bodyStrong" color={isSelected ? "onPrimary" : "text"} style={textStyle}>
+          {title}
+        </AppText>
+        <AppText variant="small" color={isSelected ? "onPrimary" : "textMuted"} style={textStyle}>
+          {details}
+        </AppText>
+      </View>
     </Touchable>
   );
 }
@@ -48,14 +55,14 @@ export function OptionTile({
 const useStyles = createStylesHook((palette) => ({
   tile: {
     alignItems: "center",
-    padding: spacing.xs,
-    paddingBottom: spacing.sm,
     backgroundColor: palette.card,
     borderColor: palette.border,
     borderRadius: radii.card,
     borderWidth: 1,
   },
   selected: { backgroundColor: palette.primary, borderColor: palette.primary },
-  title: { marginTop: spacing.xs, textAlign: "center" },
-  details: { textAlign: "center" },
+  column: { gap: spacing.xxs, padding: spacing.sm },
+  row: { flexDirection: "row", gap: spacing.sm, padding: spacing.xs },
+  texts: { flexShrink: 1 },
+  centeredText: { textAlign: "center" },
 }));

@@ -6,9 +6,9 @@ import { ImageThumbnail } from "../../images/components/image-thumbnail";
 import type { PictureOption } from "../domain/export-request";
 import { OptionTile } from "./option-tile";
 
-const TILE_WIDTH = 104;
+const TILE_WIDTH = 160;
 const TILE_PITCH = TILE_WIDTH + spacing.sm;
-const THUMBNAIL_HEIGHT = 64;
+const THUMBNAIL_SIZE = 52;
 
 interface PicturePickerProps {
   options: readonly PictureOption[];
@@ -37,6 +37,7 @@ export function PicturePicker({ options, value, onChange, isDisabled }: PictureP
       getItemLayout={(_options, index) => ({ index, length: TILE_PITCH, offset: index * TILE_PITCH })}
       renderItem={({ item: { id, title, details, image } }) => (
         <OptionTile
+          direction="row"
           title={title}
           details={details}
           isSelected={id === value}
@@ -53,5 +54,5 @@ export function PicturePicker({ options, value, onChange, isDisabled }: PictureP
 
 const styles = StyleSheet.create({
   tile: { flexGrow: 1, width: TILE_WIDTH, marginRight: spacing.sm },
-  thumbnail: { alignSelf: "stretch", height: THUMBNAIL_HEIGHT },
+  thumbnail: { width: THUMBNAIL_SIZE, height: THUMBNAIL_SIZE },
 });

@@ -3,7 +3,7 @@ import ShieldCheck from "lucide-react-native/icons/shield-check";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Banner } from "../../../components/banner";
-import { Button } from "../../../components/button";
+import { ListRow } from "../../../components/list-row";
 import { MenuSheet } from "../../../components/modals/menu-sheet";
 import { RowGroup } from "../../../components/row-group";
 import { SwitchRow } from "../../../components/switch-row";
@@ -11,50 +11,11 @@ import { useAppNavigation } from "../../../navigation/routes";
 import { getImageTitle } from "../../report/domain/report-context";
 import type { ExportRequest } from "../domain/export-request";
 
-interface PixelReminderProps {
+interface PrivacyOptionsProps {
   request: ExportRequest;
-  isDisabled: boolean;
-}
-
-interface PrivacyOptionsProps extends PixelReminderProps {
   nearMatchCount: number;
   onAnonymizedChange: (isAnonymized: boolean) => void;
-}
-
-function PixelReminder({ request, isDisabled }: PixelReminderProps): ReactElement | null {
-  const { t } = useTranslation("export");
-  const navigation = useAppNavigation();
-  const [isMenuOpen, setIsMenuOpen] = useState(false);
-  const items = request.context.contents.images
-    .filter(({ id }) => request.format !== "png" || id === request.picture.image.id)
-    .map((image) => ({
-      title: getImageTitle(image, request.context),
-      description:
-        image.redactions.length > 0 ? t("hiddenAreas", { count: image.redactions.length }) : undefined,
-      onPress: () => navigation.navigate("Redaction", { imageId: image.id }),
-    }));
-  if (items[0] === undefined) return null;
-
-  const chooseImage = items.length === 1 ? items[0].onPress : () => setIsMenuOpen(true);
-  return (
-    <>
-      <Banner tone="primary" message={t("pixelReminder")}>
-        <Button
-          variant="link"
-          icon={EyeOff}
-          label={t("hideArea")}
-          isDisabled={isDisabled}
-          onPress={chooseImage}
-        />
-      </Banner>
-      <MenuSheet
-        title={t("hideArea")}
-        items={items}
-        isOpen={isMenuOpen}
-        onClose={() => setIsMenuOpen(false)}
-      />
-    </>
-  );
+  isDisabled: boolean;
 }
 
 export function PrivacyOptions({
@@ -64,7 +25,16 @@ export function PrivacyOptions({
   isDisabled,
 }: PrivacyOptionsProps): ReactElement {
   const { t } = useTranslation("export");
-  const { isAnonymized } = request.context;
+  const navigation = useAppNavigation();
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const { contents, isAnonymized } = request.context;
+  const imageItems = (request.format === "png" ? [request.picture.image] : contents.images).map((image) => ({
+    title: getImageTitle(image, request.context),
+    description:
+      image.redactions.length > 0 ? t("hiddenAreas", { count: image.redactions.length }) : undefined,
+    onPress: () => navigation.navigate("Redaction", { imageId: image.id }),
+  }));
+
   return (
     <>
       <RowGroup>
@@ -76,13 +46,24 @@ export function PrivacyOptions({
           isDisabled={isDisabled}
           onChange={onAnonymizedChange}
         />
+        {isAnonymized && imageItems[0] && (
+          <ListRow
+            icon={EyeOff}
+            title={t("hideArea")}
+            description={t("pixelReminder")}
+            isDisabled={isDisabled}
+            onPress={imageItems.length === 1 ? imageItems[0].onPress : () => setIsMenuOpen(true)}
+          />
+        )}
       </RowGroup>
+      {!isAnonymized && <Banner tone="warning" message={t("anonymize.off")} />}
       {nearMatchCount > 0 && <Banner tone="warning" message={t("nearMatches", { count: nearMatchCount })} />}
-      {isAnonymized ? (
-        <PixelReminder request={request} isDisabled={isDisabled} />
-      ) : (
-        <Banner tone="warning" message={t("anonymize.off")} />
-      )}
+      <MenuSheet
+        title={t("hideArea")}
+        items={imageItems}
+        isOpen={isMenuOpen}
+        onClose={() => setIsMenuOpen(false)}
+      />
     </>
   );
 }

@@ -1,4 +1,4 @@
-import { getLineRect, getLineText, splitIntoLines } from "./text-lines";
+import { applyTextStyle, getLineRect, getLineText, splitIntoLines } from "./text-lines";
 
 interface Painter {
   context: OffscreenCanvasRenderingContext2D;
@@ -7,10 +7,7 @@ interface Painter {
 }
 
 function drawText({ context }: Painter, node: Text, style: CSSStyleDeclaration): void {
-  context.font = `${style.fontWeight} ${style.fontSize} ${style.fontFamily}`;
-  context.fillStyle = style.color;
-  context.direction = style.direction as CanvasDirection;
-  context.textAlign = "left";
+  applyTextStyle(context, style);
   for (const line of splitIntoLines(node)) {
     const rect = getLineRect(line);
     const text = getLineText(line);

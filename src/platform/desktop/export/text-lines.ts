@@ -5,6 +5,11 @@ export interface TextLine {
   endOffset: number;
 }
 
+export interface LocatedCharacter {
+  character: string;
+  rect: DOMRect;
+}
+
 const COLLAPSIBLE_SPACE_PATTERN = /[ \t\n\r]+/g;
 
 function getFragmentRects({ node, startOffset, endOffset }: TextLine): DOMRect[] {
@@ -28,7 +33,7 @@ export function getLineText({ node, startOffset, endOffset }: TextLine): string 
 }
 
 /** Returns the line's characters with their positions, from left to right whatever their direction. */
-export function locateCharacters(line: TextLine): { character: string; rect: DOMRect }[] {
+export function locateCharacters(line: TextLine): LocatedCharacter[] {
   const graphemes = new Intl.Segmenter().segment(line.node.data.slice(line.startOffset, line.endOffset));
   return [...graphemes]
     .flatMap(({ segment, index }) => {
@@ -64,4 +69,16 @@ export function splitIntoLines(node: Text): TextLine[] {
     remainingText = remainingText.slice(text.length).trimStart();
   }
   return lines;
+}
+
+/** Makes `context` draw a line from its left edge, as text with the computed style `style`. */
+export function applyTextStyle(
+  context: CanvasTextDrawingStyles & CanvasFillStrokeStyles,
+  style: CSSStyleDeclaration,
+): void {
+  context.font = `${style.fontWeight} ${style.fontSize} ${style.fontFamily}`;
+  context.fillStyle = style.color;
+  context.direction = style.direction as CanvasDirection;
+  context.textAlign = "left";
+  context.textRendering = "geometricPrecision";
 }

@@ -1,17 +1,14 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 import { buildCaseWithText, convertToSeedRecords } from "../../../../../dev/seed/export-builders";
 import type { SeedRecords } from "../../../../../dev/seed/insert-records";
 import { buildMeasurement } from "../../../../../dev/seed/measurement-builders";
 import { buildCase } from "../../../../../dev/seed/record-builders";
 import { renderApp } from "../../../../../dev/testing/render-app";
+import { pressControl } from "../../../../../dev/testing/screen-actions";
 
 const TEXT_CASE = {
   cases: [buildCase({ label: "Knee", initials: "NO", age: 54, notes: "NO has no infection" })],
 };
-
-async function pressControl(role: string, name: string | RegExp) {
-  fireEvent.press(await screen.findByRole(role, { name }));
-}
 
 async function openExport(records: SeedRecords) {
   const { services, switches } = await renderApp(records);

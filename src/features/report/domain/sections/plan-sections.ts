@@ -43,7 +43,7 @@ function buildCutFields(cut: CutDescription, { image }: PresentedPlan, { i18n }:
   const fields = [
     { label: joinDetails([i18n.t("osteotomy:correction"), level]), value: cut.correction, isLarge: true },
     { label: cut.wedgeName, value: cut.wedge, isLarge: isCalibrated },
-    { label: i18n.t(`osteotomy:cutLengths.${cut.bone}`), value: cut.cutLength, isLarge: isCalibrated },
+    { label: i18n.t("report:plan.cutLength"), value: cut.cutLength, isLarge: isCalibrated },
   ];
   return { kind: "fields", fields };
 }

@@ -2,7 +2,7 @@ import PDFDocument from "pdfkit";
 import { PDF_PAGE } from "../../../../core/services/export-services";
 import { palettes } from "../../../../theme/tokens";
 import { getStoreFile, writeStoreFile } from "../../core/desktop-file-store";
-import { FallbackTextPainter } from "./fallback-text";
+import { drawFallbackLine } from "./fallback-text";
 import {
   layOutDocument,
   listPages,
@@ -19,7 +19,6 @@ const PAGE_NUMBER_FONT_SIZE = 8;
 interface Painter {
   pdf: PDFKit.PDFDocument;
   pdfFonts: PdfFonts;
-  fallbackText: FallbackTextPainter;
 }
 
 /** `cssColor` is a computed color: "rgb(22, 78, 99)". */
@@ -28,12 +27,12 @@ function parseColor(cssColor: string): [number, number, number] {
   return [red, green, blue];
 }
 
-function drawText({ pdf, pdfFonts, fallbackText }: Painter, item: TextItem): void {
+function drawText({ pdf, pdfFonts }: Painter, item: TextItem): void {
   const font = selectFont(pdfFonts, item.style);
   const text = getLineText(item.line);
   const { ascent, descent } = font.glyphs;
   const baselineY = item.rect.y + (item.rect.height * ascent) / (ascent - descent);
-  if (!hasAllGlyphs(font, text)) return fallbackText.drawLine(item, baselineY);
+  if (!hasAllGlyphs(font, text)) return drawFallbackLine(pdf, item, baselineY);
   pdf.font(font.name, parseFloat(item.style.fontSize)).fillColor(parseColor(item.style.color));
   pdf.text(text, item.rect.x, baselineY, { lineBreak: false, baseline: "alphabetic" });
 }
@@ -78,7 +77,7 @@ function createPdfStream(frameDocument: Document, pdfFonts: PdfFonts): ReadableS
     info: { Title: frameDocument.title, Creator: "Osteaxis" },
   });
   for (const { name, bytes } of Object.values(pdfFonts)) pdf.registerFont(name, bytes);
-  const painter = { pdf, pdfFonts, fallbackText: new FallbackTextPainter(pdf) };
+  const painter = { pdf, pdfFonts };
   const pages = listPages(frameDocument);
   let pageIndex = 0;
 
