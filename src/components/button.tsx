@@ -36,7 +36,8 @@ export function Button({
 }: ButtonProps): ReactElement {
   const styles = useStyles();
   const palette = usePalette();
-  const color = CONTENT_COLORS[variant];
+  const isGray = isDisabled && (variant === "primary" || variant === "danger");
+  const color = isGray ? "textMuted" : CONTENT_COLORS[variant];
   const isLink = variant === "link";
   return (
     <Touchable
@@ -44,7 +45,7 @@ export function Button({
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
       onPress={() => onPress()}
-      style={[styles.button, styles[variant], style]}
+      style={[styles.button, styles[variant], isGray && styles.gray, style]}
     >
       {isBusy && <ActivityIndicator aria-hidden color={palette[color]} />}
       {!isBusy && icon && <Icon icon={icon} color={color} size={isLink ? 18 : 20} />}
@@ -70,6 +71,7 @@ const useStyles = createStylesHook((palette) => ({
   primary: { backgroundColor: palette.primary },
   secondary: { borderWidth: 1, borderColor: palette.outline },
   danger: { backgroundColor: palette.danger },
+  gray: { backgroundColor: palette.divider, opacity: 1 },
   link: { minHeight: sizes.touchTarget, minWidth: sizes.touchTarget, gap: spacing.xs, paddingHorizontal: 0 },
   label: { flexShrink: 1, textAlign: "center" },
 }));
