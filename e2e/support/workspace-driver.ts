@@ -1,6 +1,8 @@
 import { expect } from "@playwright/test";
 import type { Point } from "../../src/core/geometry/point";
 import messages from "../../src/core/i18n/locales/en/workspace.json";
+import type { Case } from "../../src/features/cases/domain/case";
+import type { CaseImage } from "../../src/features/images/domain/case-image";
 import type { GuidedPassKey } from "../../src/features/measurement/domain/guided-passes";
 import type { Measurement } from "../../src/features/measurement/domain/measurement";
 import type { ToolKey } from "../../src/features/measurement/domain/tool-keys";
@@ -53,6 +55,12 @@ export class WorkspaceDriver {
     await this.app.page.getByRole("dialog").getByRole("button", { name: item }).tap();
   }
 
+  /** Does nothing for the side panel, which always shows its details. */
+  async expandPanel() {
+    const button = this.app.getButton("Show details");
+    if (await button.isVisible()) await button.tap();
+  }
+
   /** `name` starts a tile's accessible name, as in "HKA" or "HKA, 17.2° varus". */
   getValueTile(name: string) {
     return this.app.page.locator(`[role=group][aria-label^="${name}"]`).filter({ visible: true }).first();
@@ -72,4 +80,17 @@ export class WorkspaceDriver {
     await this.canvas.getElement(`tool-${key}`).tap();
     await expect(this.app.getButton("Cancel")).toBeVisible();
   }
+}
+
+/** Starts the app on `image`, and resolves once the canvas shows it. */
+export async function openWorkspace(
+  app: AppDriver,
+  caseRecord: Case,
+  image: CaseImage,
+  { device, ...startOptions }: Parameters<AppDriver["startApp"]>[0] & { device?: InputDevice } = {},
+) {
+  await app.startApp({ cases: [caseRecord], images: [image], path: `/images/${image.id}`, ...startOptions });
+  const workspace = new WorkspaceDriver(app, image, device);
+  await workspace.canvas.getImageRect();
+  return workspace;
 }

@@ -2,11 +2,12 @@ import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "../../../components/app-text";
 import { spacing } from "../../../theme/tokens";
+import type { DrawingKey } from "../../measurement/components/drawings/drawing-registry";
 import { ToolDrawing } from "../../measurement/components/drawings/tool-drawing";
 import { useImageRecords } from "../hooks/use-workspace";
 
 interface DrawingRowProps {
-  drawingKey: string;
+  drawingKey: DrawingKey;
   title: string;
   children: ReactNode;
 }
@@ -14,7 +15,7 @@ interface DrawingRowProps {
 export const PICKER_DRAWING_SIZE = 72;
 
 /** A tool's drawing, mirrored to the side of the case. */
-export function PickerDrawing({ drawingKey }: { drawingKey: string }): ReactElement {
+export function PickerDrawing({ drawingKey }: { drawingKey: DrawingKey }): ReactElement {
   const { side } = useImageRecords().caseRecord;
   return <ToolDrawing tool={drawingKey} side={side === "L" ? "L" : "R"} size={PICKER_DRAWING_SIZE} />;
 }

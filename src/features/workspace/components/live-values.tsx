@@ -10,9 +10,29 @@ import type { Measurement } from "../../measurement/domain/measurement";
 import { formatLevels } from "../../measurement/domain/measurement-text";
 import { useLiveMeasurements } from "../hooks/use-live-measurements";
 
+interface ValueList {
+  id: string;
+  values: FormattedValue[];
+}
+
 interface LiveResults {
-  valueLists: { id: string; values: FormattedValue[] }[];
+  valueLists: ValueList[];
   findings: DerivedFinding[];
+}
+
+const MAX_MERGED_TILE_COUNT = 3;
+
+/** Merges the short lists of a guided pass into rows. A row holds each value key once. */
+function mergeTileRows(valueLists: readonly ValueList[]): ValueList[] {
+  const rows: ValueList[] = [];
+  for (const { id, values } of valueLists) {
+    const row = rows.at(-1);
+    const mergedValues = [...(row?.values ?? []), ...values];
+    const hasUniqueKeys = new Set(mergedValues.map(({ key }) => key)).size === mergedValues.length;
+    if (row && hasUniqueKeys && mergedValues.length <= MAX_MERGED_TILE_COUNT) row.values = mergedValues;
+    else rows.push({ id, values });
+  }
+  return rows;
 }
 
 /** The levels distinguish the curves of one guided pass. */
@@ -46,7 +66,7 @@ export function LiveSummary(): ReactElement | null {
   return (
     <>
       <View style={styles.tiles}>
-        {valueLists.map(({ id, values }) => (
+        {mergeTileRows(valueLists).map(({ id, values }) => (
           <View key={id} style={values.length > 2 ? styles.fullRow : styles.partialRow}>
             <ValueTiles values={values} />
           </View>

@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { useAppNavigation } from "../../../navigation/routes";
+import type { DrawingKey } from "../../measurement/components/drawings/drawing-registry";
 import { GUIDED_PASS_KEYS, GUIDED_PASSES, type GuidedPassKey } from "../../measurement/domain/guided-passes";
 import { describeTool, type ToolDescription } from "../../measurement/domain/measurement-text";
 import type { ToolGroup } from "../../measurement/domain/tool-definition";
@@ -11,7 +12,7 @@ import { useImageRecords, useStoredValueContext } from "./use-workspace";
 /** A tool, a guided pass, or a screen that prepares the image for measuring. */
 interface PickerEntry extends ToolDescription {
   key: string;
-  drawingKey: string;
+  drawingKey: DrawingKey;
   isGuided?: boolean;
   onPress: () => void;
 }

@@ -33,7 +33,7 @@ export function useSaveDrafts(): SaveCommand {
     if (answer === null) return null;
     return answer === "updatePlans"
       ? measurement
-      : { ...measurement, id: await createUuid(database), role: "own" };
+      : { ...measurement, id: await createUuid(database), role: "own", isHidden: false };
   }
 
   const saveDrafts: SaveCommand["saveDrafts"] = async (onSaved) => {
