@@ -11,7 +11,13 @@ const reference = buildMeasurement(image, { tool: "hka", role: "reference" });
 async function startPractice(app) {
   const workspace = await openWorkspace(app, caseRecord, image, {
     measurements: [reference],
-    annotations: [buildAnnotation(image, { kind: "text", text: "Hip is here", geometry: { points: [{ x: 500, y: 300 }] } })],
+    annotations: [
+      buildAnnotation(image, {
+        kind: "text",
+        text: "Hip is here",
+        geometry: { points: [{ x: 500, y: 300 }] },
+      }),
+    ],
     path: `/images/${image.id}?measurementId=${reference.id}`,
   });
   await app.tapButton("Practise");
@@ -35,6 +41,11 @@ test("a saved attempt is scored against the reference and kept as practice", asy
   await app.tapButton("Save attempt");
 
   await expect(app.getButton(/^Furthest off: ankle centre/)).toContainText("10.0 mm");
-  await expect(workspace.getValueTile("HKA: you 10.7° varus, supervisor 9.2° varus, difference −1.5°")).toBeVisible();
-  expect((await workspace.listMeasurements())[1]).toMatchObject({ role: "practice", referenceId: reference.id });
+  await expect(
+    workspace.getValueTile("HKA: you 10.7° varus, supervisor 9.2° varus, difference −1.5°"),
+  ).toBeVisible();
+  expect((await workspace.listMeasurements())[1]).toMatchObject({
+    role: "practice",
+    referenceId: reference.id,
+  });
 });

@@ -1,7 +1,11 @@
 import { buildMeasurement } from "../dev/seed/measurement-builders";
 import { buildCase, buildImage } from "../dev/seed/record-builders";
 import { rotatePoint } from "../src/core/geometry/angle";
-import { createCenteredRect, getRectCenter, intersectsRect } from "../src/features/canvas/domain/rect-queries";
+import {
+  createCenteredRect,
+  getRectCenter,
+  intersectsRect,
+} from "../src/features/canvas/domain/rect-queries";
 import { expect, test } from "./support/test";
 import { openWorkspace } from "./support/workspace-driver";
 
@@ -9,12 +13,19 @@ const caseRecord = buildCase();
 const image = buildImage(caseRecord);
 const hka = buildMeasurement(image, { tool: "hka" });
 const [hipCenter, kneeCenter, ankleCenter] = hka.points;
-const LINE_OF_200_PX = [{ x: 300, y: 1000 }, { x: 500, y: 1000 }];
+const LINE_OF_200_PX = [
+  { x: 300, y: 1000 },
+  { x: 500, y: 1000 },
+];
 
 test("acceptance check 3: HKA is 2.9° away from 180", async ({ app }) => {
   const workspace = await openWorkspace(app, caseRecord, image);
 
-  await workspace.addMeasurement("hka", [{ x: 0, y: 0 }, { x: 0, y: 1000 }, { x: 50, y: 2000 }]);
+  await workspace.addMeasurement("hka", [
+    { x: 0, y: 0 },
+    { x: 0, y: 1000 },
+    { x: 50, y: 2000 },
+  ]);
 
   await expect(workspace.getValueTile("HKA, 2.9° varus")).toBeVisible();
 });
@@ -23,7 +34,11 @@ test("acceptance check 7: endplates at 0° and 35° give a Cobb angle of 35°", 
   const workspace = await openWorkspace(app, caseRecord, image);
   const lowerStart = { x: 300, y: 1400 };
 
-  await workspace.addMeasurement("cobbAngle", [...LINE_OF_200_PX, lowerStart, rotatePoint({ x: 600, y: 1400 }, lowerStart, 35)]);
+  await workspace.addMeasurement("cobbAngle", [
+    ...LINE_OF_200_PX,
+    lowerStart,
+    rotatePoint({ x: 600, y: 1400 }, lowerStart, 35),
+  ]);
 
   await expect(workspace.getValueTile("Cobb, 35.0°")).toBeVisible();
 });
@@ -63,7 +78,10 @@ test("an uncalibrated draft leads to Calibration and returns in millimetres", as
 
   await app.tapButton("Calibrate to get millimetres");
   await expect(app.getText("Tap one end of a known length")).toBeVisible();
-  await workspace.canvas.tapPoints([{ x: 500, y: 800 }, { x: 500, y: 1200 }]);
+  await workspace.canvas.tapPoints([
+    { x: 500, y: 800 },
+    { x: 500, y: 1200 },
+  ]);
   await page.getByLabel("Known length").fill("100");
   await app.tapButton("Save");
 
@@ -74,7 +92,9 @@ test("a half-placed draft continues after a restart", async ({ app, page }) => {
   const workspace = await openWorkspace(app, caseRecord, image, { path: `/images/${image.id}?tool=hka` });
   await expect(app.getText("Tap hip centre")).toBeVisible();
   await workspace.canvas.tapPoints([hipCenter, kneeCenter]);
-  await expect.poll(() => app.selectRows("SELECT id FROM drafts WHERE content LIKE '%kneeCenter%'")).toHaveLength(1);
+  await expect
+    .poll(() => app.selectRows("SELECT id FROM drafts WHERE content LIKE '%kneeCenter%'"))
+    .toHaveLength(1);
 
   await page.reload();
   await expect(app.getText("Your unfinished measurement was restored.")).toBeVisible();
@@ -83,7 +103,10 @@ test("a half-placed draft continues after a restart", async ({ app, page }) => {
   await expect(workspace.getValueTile("HKA, 9.2° varus")).toBeVisible();
 });
 
-test("undo all and redo all reproduce the overlay, the panel and the stored records", async ({ app, page }) => {
+test("undo all and redo all reproduce the overlay, the panel and the stored records", async ({
+  app,
+  page,
+}) => {
   const workspace = await openWorkspace(app, caseRecord, image);
   const readState = async () => ({
     labels: await page.getByTestId("canvas-label").allTextContents(),
@@ -119,13 +142,22 @@ test("the labels of both knees cover no other label and no handle", async ({ app
     measurements: [rightLimb, buildMeasurement(wideImage, { side: "L", points })],
     path: `/images/${wideImage.id}?measurementId=${rightLimb.id}`,
   });
-  const listRects = (testId) => page.getByTestId(testId).evaluateAll((elements) => elements.map((element) => element.getBoundingClientRect().toJSON()));
+  const listRects = (testId) =>
+    page
+      .getByTestId(testId)
+      .evaluateAll((elements) => elements.map((element) => element.getBoundingClientRect().toJSON()));
 
   const labels = await listRects("canvas-label");
-  const handles = (await listRects(/^handle-/)).map((rect) => createCenteredRect(getRectCenter(rect), { width: 16, height: 16 }));
+  const handles = (await listRects(/^handle-/)).map((rect) =>
+    createCenteredRect(getRectCenter(rect), { width: 16, height: 16 }),
+  );
 
   expect([labels.length, handles.length]).toEqual([8, 7]);
-  expect(labels.filter((label) => [...labels, ...handles].some((other) => other !== label && intersectsRect(label, other)))).toEqual([]);
+  expect(
+    labels.filter((label) =>
+      [...labels, ...handles].some((other) => other !== label && intersectsRect(label, other)),
+    ),
+  ).toEqual([]);
 });
 
 test("a tap selects a saved measurement, and the Delete key deletes it", async ({ app, page }) => {

@@ -30,7 +30,11 @@ export async function tapPoints(points: readonly Point[]): Promise<void> {
   for (const point of points) await tapCanvas(point);
 }
 
-export async function startTool(groupName: string, toolName: string, points: readonly Point[] = []): Promise<void> {
+export async function startTool(
+  groupName: string,
+  toolName: string,
+  points: readonly Point[] = [],
+): Promise<void> {
   await openToolGroup(groupName);
   await pressButtons(toolName);
   await screen.findByRole("button", { name: "Cancel" });

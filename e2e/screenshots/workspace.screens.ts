@@ -68,7 +68,14 @@ test("stored records", async ({ app, page }) => {
 });
 
 test("guided spine passes", async ({ app, page }) => {
-  const { cobbAngle, coronalBalance, pelvicParameters, lumbarLordosis, thoracicKyphosis, sagittalVerticalAxis } = TOOL_COORDINATES;
+  const {
+    cobbAngle,
+    coronalBalance,
+    pelvicParameters,
+    lumbarLordosis,
+    thoracicKyphosis,
+    sagittalVerticalAxis,
+  } = TOOL_COORDINATES;
   const spineCase = buildCase({ label: "Adult deformity", region: "spine", side: "NA" });
   const workspace = await openWorkspace(app, spineCase, buildImage(spineCase));
   await captureScreen(page, "workspace-spine-picker");
@@ -84,7 +91,9 @@ test("guided spine passes", async ({ app, page }) => {
   await captureScreen(page, "workspace-spine-coronal");
   await app.tapButton("Cancel");
   await workspace.startGuidedPass("sagittalSpine");
-  await workspace.canvas.tapPoints(buildPoints({ ...pelvicParameters, ...lumbarLordosis, ...thoracicKyphosis, ...sagittalVerticalAxis }));
+  await workspace.canvas.tapPoints(
+    buildPoints({ ...pelvicParameters, ...lumbarLordosis, ...thoracicKyphosis, ...sagittalVerticalAxis }),
+  );
   await captureScreen(page, "workspace-spine-sagittal");
 });
 
@@ -95,7 +104,9 @@ test("practice", async ({ app, page }) => {
     path: `/measurements/${limb.id}/practice`,
   });
   await captureScreen(page, "practice-attempt");
-  await workspace.canvas.tapPoints(landmarks.map(({ x, y }, index) => ({ x: x + 40 - 11 * index, y: y - 6 })));
+  await workspace.canvas.tapPoints(
+    landmarks.map(({ x, y }, index) => ({ x: x + 40 - 11 * index, y: y - 6 })),
+  );
   await app.tapButton("Save attempt");
   await app.getButton("Practise again").waitFor();
   await captureScreen(page, "practice-result");

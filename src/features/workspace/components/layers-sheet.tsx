@@ -61,6 +61,7 @@ export function LayersSheet({ onSelect, onOpenMenu, onClosed }: LayersSheetProps
   const { measurements } = useImageRecords();
   const annotations = useWorkspaceState((state) => state.history.committed.annotations);
   const hasDraft = useDrafts().length > 0;
+  const isEmpty = measurements.length + annotations.length === 0;
   const context = useStoredValueContext();
   const { editSnapshot } = useWorkspaceActions();
   const [isOpen, setIsOpen] = useState(true);
@@ -149,9 +150,8 @@ export function LayersSheet({ onSelect, onOpenMenu, onClosed }: LayersSheetProps
       onClosed={handleClosed}
       footer={errorMessage && <Banner tone="danger" message={errorMessage} />}
     >
-      {measurements.length + annotations.length === 0 && (
-        <AppText color="textSecondary">{t("layers.empty")}</AppText>
-      )}
+      {isEmpty && <AppText color="textSecondary">{t("layers.empty")}</AppText>}
+      {hasDraft && !isEmpty && <Banner tone="primary" message={t("layers.draftHint")} />}
       {renderSection(t("layers.measurements"), listResults(measurements), renderMeasurement)}
       <AttemptList
         attempts={measurements.filter(({ role }) => role === "practice")}

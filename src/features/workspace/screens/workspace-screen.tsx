@@ -97,6 +97,7 @@ function Workspace(screenProps: ScreenProps<"Workspace">): ReactElement {
             {panel}
           </>
         }
+        contentKey={activeMeasurements[0]?.id ?? group}
         details={details}
         footer={footer}
       >

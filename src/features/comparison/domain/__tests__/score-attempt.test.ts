@@ -14,20 +14,30 @@ function scoreCoordinates(tool, changedCoordinates) {
 test("lists the landmark with the largest distance first", () => {
   const { offsets } = scoreCoordinates("hka", { hipCenter: [523, 204], ankleCenter: [550, 2240] });
 
-  expect(offsets.map(({ key, distancePx }) => [key, distancePx])).toEqual([["ankleCenter", 50], ["hipCenter", 5], ["kneeCenter", 0]]);
+  expect(offsets.map(({ key, distancePx }) => [key, distancePx])).toEqual([
+    ["ankleCenter", 50],
+    ["hipCenter", 5],
+    ["kneeCenter", 0],
+  ]);
 });
 
-test.each(["cobbAngle", "twoLineAngle", "threePointAngle", "lineLength"])("finds no distance when %s is tapped in reverse order", (tool) => {
-  const positions = Object.values(TOOL_COORDINATES[tool]).reverse();
-  const coordinates = Object.keys(TOOL_COORDINATES[tool]).map((key, index) => [key, positions[index]]);
+test.each(["cobbAngle", "twoLineAngle", "threePointAngle", "lineLength"])(
+  "finds no distance when %s is tapped in reverse order",
+  (tool) => {
+    const positions = Object.values(TOOL_COORDINATES[tool]).reverse();
+    const coordinates = Object.keys(TOOL_COORDINATES[tool]).map((key, index) => [key, positions[index]]);
 
-  expect(scoreCoordinates(tool, Object.fromEntries(coordinates)).offsets[0].distancePx).toBe(0);
-});
+    expect(scoreCoordinates(tool, Object.fromEntries(coordinates)).offsets[0].distancePx).toBe(0);
+  },
+);
 
 test("counts exchanged medial and lateral landmarks as an error", () => {
   const { plateauMedial, plateauLateral } = TOOL_COORDINATES.mpta;
 
-  const { offsets } = scoreCoordinates("mpta", { plateauMedial: plateauLateral, plateauLateral: plateauMedial });
+  const { offsets } = scoreCoordinates("mpta", {
+    plateauMedial: plateauLateral,
+    plateauLateral: plateauMedial,
+  });
 
   expect(offsets[0].distancePx).toBeCloseTo(190, 0);
 });
@@ -35,7 +45,9 @@ test("counts exchanged medial and lateral landmarks as an error", () => {
 test("compares only the values that the reference has", () => {
   const measurement = { tool: "coronalLimb", values: { hka: -9, mpta: 84 } };
 
-  expect(compareValues(measurement, { mpta: 86 })).toEqual([{ key: "mpta", unit: "deg", value: 84, referenceValue: 86 }]);
+  expect(compareValues(measurement, { mpta: 86 })).toEqual([
+    { key: "mpta", unit: "deg", value: 84, referenceValue: 86 },
+  ]);
 });
 
 test.each([

@@ -1,7 +1,14 @@
 import { buildMeasurement } from "../../../../../dev/seed/measurement-builders";
 import { buildCase, buildImage, createSeedId } from "../../../../../dev/seed/record-builders";
 import { getRectCenter } from "../../../canvas/domain/rect-queries";
-import { copySharedPoints, createAttemptDraft, findFocusRegion, findNextStep, moveDraftPoint, removeDraftPoint } from "../draft-edits";
+import {
+  copySharedPoints,
+  createAttemptDraft,
+  findFocusRegion,
+  findNextStep,
+  moveDraftPoint,
+  removeDraftPoint,
+} from "../draft-edits";
 
 const image = buildImage(buildCase());
 const limb = buildMeasurement(image);

@@ -2,7 +2,12 @@ import { screen } from "@testing-library/react-native";
 import { buildMeasurement, buildPoints } from "../../../../../dev/seed/measurement-builders";
 import { buildCase, buildImage } from "../../../../../dev/seed/record-builders";
 import { TOOL_COORDINATES } from "../../../../../dev/seed/tool-coordinates";
-import { openToolGroup, openWorkspace, startTool, tapPoints } from "../../../../../dev/testing/open-workspace";
+import {
+  openToolGroup,
+  openWorkspace,
+  startTool,
+  tapPoints,
+} from "../../../../../dev/testing/open-workspace";
 import { pressButtons, pressControl } from "../../../../../dev/testing/screen-actions";
 
 const caseRecord = buildCase();
@@ -34,7 +39,9 @@ describe("tool picker", () => {
 
     await pressButtons("Show details");
 
-    expect(screen.getByRole("button", { name: /^Posterior tibial slope/ })).toHaveTextContent(/True lateral knee.*Normal: 6–13°/);
+    expect(screen.getByRole("button", { name: /^Posterior tibial slope/ })).toHaveTextContent(
+      /True lateral knee.*Normal: 6–13°/,
+    );
   });
 
   test("continues a limb alignment from a three-point HKA", async () => {
@@ -65,7 +72,9 @@ describe("questions", () => {
     await pressButtons("Faces left");
     await tapPoints(getToolPoints("sagittalVerticalAxis"));
 
-    expect(await saveDrafts(workspace)).toMatchObject([{ anteriorDirection: "left", values: { sagittalVerticalAxis: -64 } }]);
+    expect(await saveDrafts(workspace)).toMatchObject([
+      { anteriorDirection: "left", values: { sagittalVerticalAxis: -64 } },
+    ]);
   });
 
   test("points that contradict the side cannot be saved until the user decides", async () => {
@@ -143,7 +152,9 @@ describe("guided passes", () => {
 
     const { groupId } = measurements[0];
     expect(groupId).not.toBeNull();
-    expect(measurements).toMatchObject(["cobbAngle", "cobbAngle", "coronalBalance"].map((tool) => ({ tool, groupId })));
+    expect(measurements).toMatchObject(
+      ["cobbAngle", "cobbAngle", "coronalBalance"].map((tool) => ({ tool, groupId })),
+    );
   });
 
   test("a curve stores its end vertebra", async () => {
@@ -160,7 +171,12 @@ describe("guided passes", () => {
 
   test("the sagittal pass gives the Schwab modifiers from ten taps", async () => {
     const { pelvicParameters, lumbarLordosis, thoracicKyphosis, sagittalVerticalAxis } = TOOL_COORDINATES;
-    const points = buildPoints({ ...pelvicParameters, ...lumbarLordosis, ...thoracicKyphosis, ...sagittalVerticalAxis });
+    const points = buildPoints({
+      ...pelvicParameters,
+      ...lumbarLordosis,
+      ...thoracicKyphosis,
+      ...sagittalVerticalAxis,
+    });
     await openCase();
 
     await startTool("Spine", "Sagittal spine", points);

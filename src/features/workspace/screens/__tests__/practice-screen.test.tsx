@@ -2,14 +2,20 @@ import { screen } from "@testing-library/react-native";
 import { buildMeasurement } from "../../../../../dev/seed/measurement-builders";
 import { buildCase, buildImage } from "../../../../../dev/seed/record-builders";
 import { layOutCanvas } from "../../../../../dev/testing/canvas-events";
-import { openToolGroup, openWorkspace, startTool, tapPoints } from "../../../../../dev/testing/open-workspace";
+import {
+  openToolGroup,
+  openWorkspace,
+  startTool,
+  tapPoints,
+} from "../../../../../dev/testing/open-workspace";
 import { pressButtons } from "../../../../../dev/testing/screen-actions";
 
 const caseRecord = buildCase();
 const image = buildImage(caseRecord, { pxPerMm: 2.5 });
 
 const buildReference = (tool) => buildMeasurement(image, { tool, role: "reference" });
-const buildAttempt = ({ id, tool }, overrides = {}) => buildMeasurement(image, { tool, role: "practice", referenceId: id, ...overrides });
+const buildAttempt = ({ id, tool }, overrides = {}) =>
+  buildMeasurement(image, { tool, role: "practice", referenceId: id, ...overrides });
 const openImage = (measurements) => openWorkspace(image, { cases: [caseRecord], measurements });
 
 test("a stored attempt reopens from the layers", async () => {

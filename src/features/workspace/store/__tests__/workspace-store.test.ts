@@ -44,7 +44,10 @@ async function openStore(records = {}) {
     setReadOnly: (isReadOnly) => database.executeSql(`PRAGMA query_only = ${isReadOnly}`),
     saveDraft(draft) {
       actions.editSnapshot({ drafts: [draft] });
-      return actions.commitPatch(createSavePatch([draft], store.getState().records, draft.createdAt), NO_DRAFT);
+      return actions.commitPatch(
+        createSavePatch([draft], store.getState().records, draft.createdAt),
+        NO_DRAFT,
+      );
     },
   };
 }
@@ -76,7 +79,10 @@ describe("saving", () => {
 
     await expect(workspace.saveDraft(limb)).rejects.toThrow("readonly");
 
-    expect(workspace.getState()).toMatchObject({ isWriting: false, history: { present: { drafts: [limb] } } });
+    expect(workspace.getState()).toMatchObject({
+      isWriting: false,
+      history: { present: { drafts: [limb] } },
+    });
   });
 
   test("keeps a note that was stored after the edit began", async () => {
@@ -192,7 +198,10 @@ describe("annotations", () => {
 
     await workspace.persistAnnotations();
 
-    expect(workspace.getState()).toMatchObject({ annotationError: null, records: { annotations: [annotation] } });
+    expect(workspace.getState()).toMatchObject({
+      annotationError: null,
+      records: { annotations: [annotation] },
+    });
   });
 
   test("stored by another screen enter the snapshot", async () => {
@@ -208,32 +217,44 @@ describe("annotations", () => {
 describe("after any sequence of actions", () => {
   const getInstant = (index) => new Date(Date.parse(SEED_INSTANT) + index + 1).toISOString();
   const ACTIONS = {
-    save: (workspace, index) => workspace.saveDraft(buildMeasurement(image, { createdAt: getInstant(index) })),
+    save: (workspace, index) =>
+      workspace.saveDraft(buildMeasurement(image, { createdAt: getInstant(index) })),
     move: (workspace, index, id) => workspace.commitPatch(createAnklePatch(id, 530 + index)),
     hide: (workspace, _index, id) => workspace.commitPatch(createUpdatePatch(id, { isHidden: true })),
     note: (workspace, index, id) => workspace.commitPatch(createUpdatePatch(id, { note: `Note ${index}` })),
     delete: (workspace, _index, id) => workspace.commitPatch(createPatch({ deletedIds: [id] })),
     annotate: (workspace, index) => {
       const { annotations } = workspace.getState().history.present;
-      workspace.editSnapshot({ annotations: [...annotations, buildAnnotation(image, { createdAt: getInstant(index) })] });
+      workspace.editSnapshot({
+        annotations: [...annotations, buildAnnotation(image, { createdAt: getInstant(index) })],
+      });
     },
     erase: (workspace) => workspace.editSnapshot({ annotations: [] }),
   };
 
   async function readState(workspace) {
     await workspace.reloadRecords();
-    const { records: { caseRecord, ...storedRecords }, history } = workspace.getState();
+    const {
+      records: { caseRecord, ...storedRecords },
+      history,
+    } = workspace.getState();
     return { storedRecords, snapshot: history.present };
   }
 
   test("undo all and redo all reproduce the snapshot and the stored records", async () => {
-    const actionSequences = fc.array(fc.tuple(fc.constantFrom(...Object.keys(ACTIONS)), fc.nat()), { minLength: 4 });
+    const actionSequences = fc.array(fc.tuple(fc.constantFrom(...Object.keys(ACTIONS)), fc.nat()), {
+      minLength: 4,
+    });
     const property = fc.asyncProperty(actionSequences, async (sequence) => {
       const workspace = await openStore({ measurements: [limb], plans: [plan], annotations: [annotation] });
       const initialState = await readState(workspace);
       for (const [index, [actionName, targetIndex]] of sequence.entries()) {
         const { measurements } = workspace.getState().records;
-        await ACTIONS[actionName](workspace, index, (measurements[targetIndex % measurements.length] ?? limb).id);
+        await ACTIONS[actionName](
+          workspace,
+          index,
+          (measurements[targetIndex % measurements.length] ?? limb).id,
+        );
       }
       const finalState = await readState(workspace);
 
