@@ -77,6 +77,9 @@ export function CalibrationEditor({ data }: { data: GeometryEditorData<Calibrati
     if (isConfirmed) await saveGeometry({ pxPerMm: null, calibration: null }, t("remove.done"));
   }
 
+  const source = describeCalibrationSource(image.calibration, translateCommon, formatter);
+  const notes = [image.calibration && `${source}.`, hasMeasurements && t("updateNotice")].filter(Boolean);
+
   const panel = (
     <>
       {method === "detector" ? (
@@ -85,11 +88,7 @@ export function CalibrationEditor({ data }: { data: GeometryEditorData<Calibrati
         <CalibrationPrompt method={method} nextKey={nextKey} spanPx={spanPx} pxPerMm={scale?.pxPerMm} />
       )}
       {restoredDraft && <Banner tone="primary" message={translateCommon("form.draftRestored")} />}
-      <AppText variant="caption" color="textSecondary">
-        {t(hasMeasurements ? "currentWithResults" : "current", {
-          source: describeCalibrationSource(image.calibration, translateCommon, formatter),
-        })}
-      </AppText>
+      {notes.length > 0 && <AppText variant="caption" color="textSecondary">{notes.join(" ")}</AppText>}
     </>
   );
 

@@ -45,6 +45,10 @@ export function DraftOptions({ draft, onChange }: DraftOptionsProps): ReactEleme
   const { t } = useTranslation("measurement");
   const { id: draftId, options } = draft;
   const tool = getTool(draft.tool);
+  // Not every turned film raises the question: two S1 corners, or an inverted heel, cannot reveal it.
+  const dependsOnGravity = tool.group === "spine" || tool.uprightCheck !== undefined;
+  const offersSuperior =
+    dependsOnGravity && (draft.groupId === null || options.superiorDirection !== undefined);
   const switches = [
     { option: "usesHeadCircle", isOffered: tool.landmarks.some(isHeadLandmark) },
     { option: "hasSecondHead", isOffered: tool.landmarks.includes("secondFemoralHeadCenter") },
@@ -78,12 +82,12 @@ export function DraftOptions({ draft, onChange }: DraftOptionsProps): ReactEleme
           />
         </FieldFrame>
       )}
-      {options.superiorDirection && (
+      {offersSuperior && (
         <FieldFrame label={t("options.superior")}>
           <SegmentedControl
             label={t("options.superior")}
             options={SUPERIOR_DIRECTIONS.map((value) => ({ value, label: t(`fixes.${value}`) }))}
-            value={options.superiorDirection}
+            value={options.superiorDirection ?? "top"}
             onChange={(superiorDirection) => onChange({ options: { superiorDirection } })}
           />
         </FieldFrame>

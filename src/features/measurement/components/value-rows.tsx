@@ -39,6 +39,7 @@ const ValueRow = memo(function ValueRow({ value }: ValueRowProps): ReactElement 
               {remark}
             </AppText>
           )}
+          {reference !== null && <AppText variant="small" color="textMuted">{reference}</AppText>}
         </View>
         <View style={styles.quantity}>
           {value.direction !== null && (
@@ -74,7 +75,7 @@ const styles = StyleSheet.create({
   rows: { gap: spacing.sm },
   heading: { flexDirection: "row", flexWrap: "wrap", alignItems: "baseline", columnGap: spacing.sm },
   names: {
-    flexShrink: 1,
+    flexGrow: 1, flexBasis: "40%",
     flexDirection: "row",
     flexWrap: "wrap",
     alignItems: "baseline",

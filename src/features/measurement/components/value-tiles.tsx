@@ -1,8 +1,9 @@
-import { memo, type ReactElement } from "react";
+import { memo, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { joinDetails } from "../../../core/i18n/join-details";
 import { AppText } from "../../../components/app-text";
+import { RangeGauge } from "../../../components/range-gauge";
 import { createStylesHook } from "../../../theme/surface";
 import { radii, spacing, typography } from "../../../theme/tokens";
 import type { FormattedValue } from "../domain/format-value";
@@ -14,28 +15,41 @@ const MAX_TILE_COUNT = 4;
 interface ValueTileProps extends Pick<FormattedValue, "name" | "number" | "unitSuffix" | "isOutOfRange"> {
   caption: string;
   accessibleName: string;
+  children?: ReactNode;
 }
 
 // Primitive props, so that a drag renders only the tiles whose text changes.
 const ValueTile = memo(function ValueTile({
   name,
   caption,
-  accessibleName,
+  accessibleName, children,
   ...quantity
 }: ValueTileProps): ReactElement {
   const styles = useStyles();
   return (
-    <View accessible role="group" aria-label={accessibleName} style={styles.tile}>
+    <View accessible role="group" aria-label={accessibleName} style={styles.tile}><View style={styles.texts}>
       <AppText variant="captionStrong" color="textSecondary">
         {name}
       </AppText>
       <ValueQuantity {...quantity} />
       <AppText variant="small" color="textSecondary" style={styles.caption}>
         {caption}
-      </AppText>
+      </AppText></View>{children}
     </View>
   );
 });
+
+function TileGauge({ value }: { value: FormattedValue }): ReactElement | null {
+  const { t } = useTranslation("measurement");
+  const styles = useStyles();
+  if (value.gauge === null) return null;
+  return (
+    <View style={styles.gauge}>
+      <AppText variant="small" color="textSecondary">{t("range.reference", { range: value.rangeText })}</AppText>
+      <RangeGauge {...value.gauge} value={value.roundedValue} isOutOfRange={value.isOutOfRange} />
+    </View>
+  );
+}
 
 /** The leading values of a measurement, side by side. */
 export function ValueTiles({ values }: { values: readonly FormattedValue[] }): ReactElement {
@@ -57,7 +71,7 @@ export function ValueTiles({ values }: { values: readonly FormattedValue[] }): R
           isOutOfRange={value.isOutOfRange}
           caption={getCaption(value)}
           accessibleName={[value.name, value.text, value.statusText].filter(Boolean).join(", ")}
-        />
+        >{tileValues.length === 1 && <TileGauge value={value} />}</ValueTile>
       ))}
     </View>
   );
@@ -67,11 +81,18 @@ const useStyles = createStylesHook((palette) => ({
   row: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
   tile: {
     flexGrow: 1,
+    maxWidth: "100%",
+    flexDirection: "row",
+    justifyContent: "space-between",
+    gap: spacing.sm,
     padding: spacing.sm,
     backgroundColor: palette.card,
     borderWidth: 1,
     borderColor: palette.border,
     borderRadius: radii.button,
   },
+  texts: { flexShrink: 1 },
+  // A fixed share, so that the scale stands still while the number changes width.
+  gauge: { width: "58%", alignSelf: "center", paddingRight: spacing.xs },
   caption: { minHeight: typography.small.lineHeight },
 }));

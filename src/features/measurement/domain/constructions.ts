@@ -31,7 +31,7 @@ export const DISTAL_COLOR = overlayColors.tibia;
 
 /** Arc radii in points. A narrow angle needs a large radius for its arc to be visible. */
 const ARC_RADIUS = 30;
-const NARROW_ARC_RADIUS = 54;
+const NARROW_ARC_RADIUS = 44;
 const NARROW_ANGLE_DEG = 45;
 /** The length of an angle's arms, as a fraction of its shorter line. */
 const ARM_FRACTION = 0.5;

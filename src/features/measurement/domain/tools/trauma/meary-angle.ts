@@ -1,6 +1,6 @@
-import { createLine } from "../../../../../core/geometry/line";
+import { createLine, getSpanningSegment } from "../../../../../core/geometry/line";
 import { computeDistance, getVector } from "../../../../../core/geometry/point";
-import { constructAngle, DISTAL_COLOR, PROXIMAL_COLOR } from "../../constructions";
+import { addShapes, buildSolidLine, constructAngle, DISTAL_COLOR, PROXIMAL_COLOR } from "../../constructions";
 import { getRightwardSign } from "../../orientation";
 import { defineValue, type LandmarkPair, type ToolDefinition } from "../../tool-definition";
 
@@ -12,13 +12,17 @@ const value = defineValue({
   directions: { negative: "planus", positive: "cavus" },
   reference: { range: { min: -4, max: 4 }, gauge: { min: -30, max: 30, step: 10 } },
   landmarks: ["talusProximal", "talusDistal", "metatarsalProximal", "metatarsalDistal"],
-  evaluate: ({ talusProximal, talusDistal, metatarsalProximal, metatarsalDistal }, { down }) =>
-    constructAngle({
-      from: createLine(talusProximal, talusDistal),
+  evaluate: ({ talusProximal, talusDistal, metatarsalProximal, metatarsalDistal }, { down }) => {
+    const talarAxis = createLine(talusProximal, talusDistal);
+    const angle = constructAngle({
+      from: talarAxis,
       to: createLine(metatarsalProximal, metatarsalDistal),
       clockwiseSign: getRightwardSign(getVector(metatarsalProximal, metatarsalDistal), down),
       armLength: computeDistance(metatarsalProximal, metatarsalDistal),
-    }),
+    });
+    const continuedAxis = getSpanningSegment(talarAxis, [talusDistal, metatarsalProximal]);
+    return addShapes(angle, buildSolidLine(continuedAxis, PROXIMAL_COLOR));
+  },
 });
 
 export const mearyAngle: ToolDefinition = {
