@@ -15,6 +15,7 @@ import {
   createMeasuredLimb,
   measureLimb,
   rotateDistalLandmarks,
+  type Limb,
   type MeasuredLimb,
 } from "./limb";
 import { WHAT_IF_MODES } from "./osteotomy-plan";
@@ -85,20 +86,22 @@ export interface PlanRejection {
 
 export type PlanResult = PlanSolution | PlanRejection;
 
-interface Target {
-  mode: TargetMode | "ldfa";
+/** In mode `hka`, `value` is the change of HKA that one cut must make. */
+interface CutTarget {
+  mode: TargetMode;
   value: number;
 }
 
-interface CorrectedLevel extends MeasuredLimb {
+interface CorrectedLevel {
   ok: true;
+  limb: Limb;
   cut: SolvedCut;
 }
 
 function solveRotation(
-  { limb, alignment }: MeasuredLimb,
+  limb: Limb,
   cut: Cut,
-  { mode, value }: Target,
+  { mode, value }: CutTarget,
   pxPerMm: number | null,
 ): number | null {
   const bone = getBone(cut.procedure);
@@ -106,10 +109,7 @@ function solveRotation(
     case "pct":
       return solveWeightBearingLine(limb, bone, cut.hinge, value);
     case "hka":
-      return solveHkaChange(limb, bone, cut.hinge, value - alignment.hka);
-    case "ldfa":
-      // hka = mpta − ldfa − jlca, and a DFO changes neither mpta nor jlca.
-      return solveHkaChange(limb, bone, cut.hinge, alignment.ldfa - value);
+      return solveHkaChange(limb, bone, cut.hinge, value);
     case "angle":
       return getRotationSign(limb, cut) * value;
     case "wedge":
@@ -121,14 +121,14 @@ function solveRotation(
 }
 
 function correctLevel(
-  start: MeasuredLimb,
+  limb: Limb,
   cut: Cut,
-  target: Target,
+  target: CutTarget,
   pxPerMm: number | null,
 ): CorrectedLevel | PlanRejection {
   const { procedure, hinge, cutEnd } = cut;
   const bone = getBone(procedure);
-  const cutRejection = findCutRejection(start.limb, cut);
+  const cutRejection = findCutRejection(limb, cut);
   if (cutRejection !== null) return { ok: false, reason: cutRejection, bone };
   if (target.mode === "wedge" && pxPerMm === null) return { ok: false, reason: "calibrationRequired", bone };
 
@@ -136,23 +136,18 @@ function correctLevel(
   if (rotationDeg === null || Math.abs(rotationDeg) > MAX_CORRECTION_DEG + ZERO_ROTATION_DEG) {
     return { ok: false, reason: "targetUnreachable", bone };
   }
-  if (rotationDeg * getRotationSign(start.limb, cut) < -ZERO_ROTATION_DEG) {
+  if (rotationDeg * getRotationSign(limb, cut) < -ZERO_ROTATION_DEG) {
     return { ok: false, reason: "wedgeTypeMismatch", bone };
   }
-
-  const limb = rotateDistalLandmarks(start.limb, bone, hinge, rotationDeg);
-  const alignment = measureLimb(limb, pxPerMm);
-  if (alignment === null) return { ok: false, reason: "targetUnreachable", bone };
 
   const correctionDeg = Math.abs(rotationDeg);
   const cutLengthPx = computeDistance(hinge, cutEnd);
   const wedgeMm = computeWedgeHeight(cutLengthPx, correctionDeg, pxPerMm);
   const cutLength = cutLengthPx / (pxPerMm ?? 1);
-  const cortex = getWedgeCortex(start.limb, cut);
+  const cortex = getWedgeCortex(limb, cut);
   return {
     ok: true,
-    limb,
-    alignment,
+    limb: rotateDistalLandmarks(limb, bone, hinge, rotationDeg),
     cut: { procedure, hinge, cutEnd, rotationDeg, correctionDeg, wedgeMm, cutLength, cortex },
   };
 }
@@ -173,18 +168,27 @@ export function planOsteotomy(input: PlanInput): PlanResult {
   const before = createMeasuredLimb(input.points, pxPerMm);
   if (before === null) return { ok: false, reason: "invalidLimb", bone: getBone(input.procedure) };
 
+  // hka = mpta − ldfa − jlca, and a DFO changes neither mpta nor jlca.
+  const femoralHkaChange = femoralLevel ? before.alignment.ldfa - femoralLevel.targetLdfa : 0;
   const firstLevel =
     femoralLevel &&
-    correctLevel(before, femoralLevel, { mode: "ldfa", value: femoralLevel.targetLdfa }, pxPerMm);
+    correctLevel(before.limb, femoralLevel, { mode: "hka", value: femoralHkaChange }, pxPerMm);
   if (firstLevel?.ok === false) return firstLevel;
 
-  const target = { mode: input.targetMode, value: input.targetValue };
-  const after = firstLevel
-    ? correctLevel(firstLevel, moveCut(input, firstLevel.cut), target, pxPerMm)
-    : correctLevel(before, input, target, pxPerMm);
-  if (!after.ok) return after;
+  const { targetMode: mode, targetValue } = input;
+  const target = {
+    mode,
+    value: mode === "hka" ? targetValue - before.alignment.hka - femoralHkaChange : targetValue,
+  };
+  const lastLevel = firstLevel
+    ? correctLevel(firstLevel.limb, moveCut(input, firstLevel.cut), target, pxPerMm)
+    : correctLevel(before.limb, input, target, pxPerMm);
+  if (!lastLevel.ok) return lastLevel;
 
-  const lastCut = { ...after.cut, hinge: input.hinge, cutEnd: input.cutEnd };
+  const alignment = measureLimb(lastLevel.limb, pxPerMm);
+  if (alignment === null) return { ok: false, reason: "targetUnreachable", bone: getBone(input.procedure) };
+
+  const lastCut = { ...lastLevel.cut, hinge: input.hinge, cutEnd: input.cutEnd };
   const cuts = firstLevel ? [firstLevel.cut, lastCut] : [lastCut];
   const plateauWidthMm = pxPerMm === null ? null : computePlateauWidth(before.limb) / pxPerMm;
   return {
@@ -192,21 +196,21 @@ export function planOsteotomy(input: PlanInput): PlanResult {
     values: {
       correctionDeg: lastCut.correctionDeg,
       wedgeMm: lastCut.wedgeMm,
-      postHKA: after.alignment.hka,
-      postMPTA: after.alignment.mpta,
-      postLDFA: after.alignment.ldfa,
-      postWeightBearingLine: after.alignment.weightBearingLine,
+      postHKA: alignment.hka,
+      postMPTA: alignment.mpta,
+      postLDFA: alignment.ldfa,
+      postWeightBearingLine: alignment.weightBearingLine,
     },
     warnings: listPlanWarnings({
       cuts,
       before: before.alignment,
-      after: after.alignment,
+      after: alignment,
       plateauWidthMm,
       age,
     }),
     cuts,
     before,
-    after: { limb: after.limb, alignment: after.alignment },
+    after: { limb: lastLevel.limb, alignment },
     plateauWidthMm,
   };
 }
