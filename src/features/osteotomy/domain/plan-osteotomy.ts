@@ -132,7 +132,7 @@ function correctLevel(
   if (cutRejection !== null) return { ok: false, reason: cutRejection, bone };
   if (target.mode === "wedge" && pxPerMm === null) return { ok: false, reason: "calibrationRequired", bone };
 
-  const rotationDeg = solveRotation(start, cut, target, pxPerMm);
+  const rotationDeg = solveRotation(limb, cut, target, pxPerMm);
   if (rotationDeg === null || Math.abs(rotationDeg) > MAX_CORRECTION_DEG + ZERO_ROTATION_DEG) {
     return { ok: false, reason: "targetUnreachable", bone };
   }
