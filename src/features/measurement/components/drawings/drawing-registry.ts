@@ -23,4 +23,4 @@ const drawingsByKey = {
 /** A tool key, a cut of the planner or a calibration method. */
 export type DrawingKey = keyof typeof drawingsByKey;
 
-export const DRAWINGS: Readonly<Record<string, Drawing>> = drawingsByKey;
+export const DRAWINGS: Readonly<Record<DrawingKey, Drawing>> = drawingsByKey;

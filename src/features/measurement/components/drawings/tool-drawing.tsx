@@ -6,11 +6,10 @@ import { radii } from "../../../../theme/tokens";
 import type { Measurement } from "../../domain/measurement";
 import { selectFrame } from "./drawing";
 import { buildDrawingPaths } from "./drawing-paths";
-import { DRAWINGS } from "./drawing-registry";
+import { DRAWINGS, type DrawingKey } from "./drawing-registry";
 
 interface ToolDrawingProps {
-  /** A key of `DRAWINGS`. */
-  tool: string;
+  tool: DrawingKey;
   /** Zooms to this landmark and highlights it. Without it the drawing shows the tool's lines and angle. */
   activeLandmark?: string | null;
   side?: Measurement["side"];
@@ -26,12 +25,10 @@ export const ToolDrawing = memo(function ToolDrawing({
   side,
   anteriorDirection,
   size,
-}: ToolDrawingProps): ReactElement | null {
+}: ToolDrawingProps): ReactElement {
   const palette = usePalette();
   const styles = useStyles();
   const drawing = DRAWINGS[tool];
-  if (drawing === undefined) return null;
-
   const activePoint = activeLandmark ? drawing.landmarks[activeLandmark] : undefined;
   const frame = selectFrame(drawing, activePoint);
   const paths = buildDrawingPaths(drawing, activePoint, palette, size);

@@ -17,7 +17,7 @@ const DEFORMITIES: Partial<Record<ToolKey, string[]>> = {
 
 function listAbnormalValues(toolKey: ToolKey) {
   const tool = getTool(toolKey);
-  const points = listRequiredLandmarks(tool).map((key) => ({ key, ...DRAWINGS[toolKey]!.landmarks[key]! }));
+  const points = listRequiredLandmarks(tool).map((key) => ({ key, ...DRAWINGS[toolKey].landmarks[key]! }));
   const result = computeMeasurement({
     tool: toolKey,
     points,
@@ -34,7 +34,7 @@ function listAbnormalValues(toolKey: ToolKey) {
 }
 
 test.each(TOOL_KEYS)("the drawing of %s has every landmark of the tool", (toolKey) => {
-  const missingLandmarks = getTool(toolKey).landmarks.filter((key) => !DRAWINGS[toolKey]?.landmarks[key]);
+  const missingLandmarks = getTool(toolKey).landmarks.filter((key) => !DRAWINGS[toolKey].landmarks[key]);
   expect(missingLandmarks).toEqual([]);
 });
 
