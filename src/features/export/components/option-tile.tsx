@@ -40,7 +40,6 @@ export function OptionTile({
     >
       {children}
       <View style={styles.texts}>
-        {" "}
         <AppText variant="bodyStrong" color={isSelected ? "onPrimary" : "text"} style={textStyle}>
           {title}
         </AppText>
