@@ -1,5 +1,4 @@
 import { useCallback, useMemo, useState, type ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
 import { useServices } from "../../../core/services/services-context";
 import type { Size } from "../../../core/geometry/rect";
 import { overlayColors } from "../../../theme/tokens";
@@ -104,36 +103,34 @@ export function CanvasContent(props: CanvasContentProps & LoadedProps): ReactEle
 
   return (
     <CanvasInput onZoom={viewport.zoomAt} onKeyCommand={handleArrowKey}>
-      <View style={[StyleSheet.absoluteFill, styles.content]}>
-        <LiveFrame viewport={viewport}>
-          <ImageStack {...stackProps} layers={layers} onError={props.onError} testID="canvas-image" />
-          <ProjectedFrame view={view}>
-            <ShapeLayer
-              {...layerProps}
-              shapes={savedShapes}
-              labels={labels.savedLabels}
-              isDimmed={activeShapes.length > 0 || handles.length > 0}
+      <LiveFrame viewport={viewport}>
+        <ImageStack {...stackProps} layers={layers} onError={props.onError} testID="canvas-image" />
+        <ProjectedFrame view={view}>
+          <ShapeLayer
+            {...layerProps}
+            shapes={savedShapes}
+            labels={labels.savedLabels}
+            isDimmed={activeShapes.length > 0 || handles.length > 0}
+          />
+          <ShapeLayer {...layerProps} shapes={activeShapes} labels={labels.activeLabels} />
+          {mark?.target.kind === "drawing" && drawing && (
+            <DrawingPreview
+              stroke={mark.stroke}
+              buildPreview={drawing.buildPreview}
+              projection={projection}
             />
-            <ShapeLayer {...layerProps} shapes={activeShapes} labels={labels.activeLabels} />
-            {mark?.target.kind === "drawing" && drawing && (
-              <DrawingPreview
-                stroke={mark.stroke}
-                buildPreview={drawing.buildPreview}
-                projection={projection}
-              />
-            )}
-            <HandleLayer handles={handles} selectedKey={selectedKey} transform={view.transform} />
-            {mark?.target.kind === "placement" && (
-              <HandleMarker
-                {...convertToScreen(mark.position, view.transform)}
-                color={placementColor}
-                isSelected
-                isCompact={false}
-              />
-            )}
-          </ProjectedFrame>
-        </LiveFrame>
-      </View>
+          )}
+          <HandleLayer handles={handles} selectedKey={selectedKey} transform={view.transform} />
+          {mark?.target.kind === "placement" && (
+            <HandleMarker
+              {...convertToScreen(mark.position, view.transform)}
+              color={placementColor}
+              isSelected
+              isCompact={false}
+            />
+          )}
+        </ProjectedFrame>
+      </LiveFrame>
       <GestureArea
         viewport={viewport}
         bounds={view.bounds}
@@ -162,5 +159,3 @@ export function CanvasContent(props: CanvasContentProps & LoadedProps): ReactEle
     </CanvasInput>
   );
 }
-
-const styles = StyleSheet.create({ content: { isolation: "isolate", pointerEvents: "none" } });

@@ -7,6 +7,7 @@ import { AppText } from "../../../components/app-text";
 import { Icon } from "../../../components/icon";
 import { Touchable } from "../../../components/touchable";
 import { palettes, sizes, spacing } from "../../../theme/tokens";
+import { useFocusedInputScroll } from "../hooks/use-focused-input-scroll";
 
 export interface PanelContent {
   panel: ReactNode;
@@ -63,6 +64,7 @@ export function CanvasPanel({
 }: PanelContent & { isAtSide: boolean }): ReactElement {
   const [isExpanded, setIsExpanded] = useState(false);
   const maxHeight = useWindowDimensions().height * (isExpanded ? EXPANDED_HEIGHT_RATIO : HEIGHT_RATIO);
+  const { scrollRef, contentRef, revealFocusedInput } = useFocusedInputScroll();
   const isExpandable = !isAtSide && Boolean(details);
   if (isExpanded && !details) setIsExpanded(false);
   return (
@@ -72,10 +74,17 @@ export function CanvasPanel({
         key={contentKey}
         keyboardShouldPersistTaps="handled"
         alwaysBounceVertical={false}
-        contentContainerStyle={[styles.content, isExpandable && styles.contentUnderControl]}
+        ref={scrollRef}
+        onLayout={revealFocusedInput}
       >
-        {panel}
-        {(isAtSide || isExpanded) && details}
+        <View
+          ref={contentRef}
+          collapsable={false}
+          style={[styles.content, isExpandable && styles.contentUnderControl]}
+        >
+          {panel}
+          {(isAtSide || isExpanded) && details}
+        </View>
       </ScrollView>
       {Boolean(footer) && <View style={styles.footer}>{footer}</View>}
     </View>

@@ -1,16 +1,16 @@
 import ImageOff from "lucide-react-native/icons/image-off";
 import { useCallback, useLayoutEffect, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View, type LayoutChangeEvent } from "react-native";
+import type { LayoutChangeEvent } from "react-native";
 import type { SharedValue } from "react-native-reanimated";
 import { useStore } from "zustand";
 import { Button } from "../../../components/button";
 import { LoadingState } from "../../../components/loading-state";
 import { MessageState } from "../../../components/message-state";
 import { useImageUri } from "../../../hooks/use-image-uri";
-import { overlayColors } from "../../../theme/tokens";
 import { AnimatedRotationFrame, LayerProgressContext } from "./animated-rotation-frame";
 import { CanvasContent, type CanvasContentProps } from "./canvas-content";
+import { ViewportFrame } from "./view-frames";
 
 export interface ImageCanvasProps extends CanvasContentProps {
   /** From 0 to 1. Multiplies the angle of every layer's rotations, on the UI thread. */
@@ -71,13 +71,5 @@ export function ImageCanvas({ layerProgress, ...contentProps }: ImageCanvasProps
     );
   }
 
-  return (
-    <View testID="canvas-viewport" onLayout={recordSize} style={styles.viewport}>
-      {renderContent()}
-    </View>
-  );
+  return <ViewportFrame onLayout={recordSize}>{renderContent()}</ViewportFrame>;
 }
-
-const styles = StyleSheet.create({
-  viewport: { flex: 1, overflow: "hidden", backgroundColor: overlayColors.canvas },
-});

@@ -37,7 +37,6 @@ interface MaskedImageProps extends ImageSource, ImageEvents {
 
 export interface ImageStackProps extends ImageSource, ImageEvents {
   layers?: readonly ImageLayer[];
-  /** The stack's container must set `isolation`. */
   displaySettings?: DisplaySettings;
   RotationFrame?: ComponentType<RotationFrameProps>;
   testID?: string;
@@ -111,7 +110,8 @@ export const ImageStack = memo(function ImageStack({
   const imageStyle = getRectStyle(getImageRect(imageProps), getPixelLength());
   const blendOverlays = displaySettings ? computeBlendOverlays(displaySettings) : [];
   return (
-    <>
+    // Android clips the siblings of a blended view to their parent, so the stack has a view of its own.
+    <View style={[transformStyles.positioned, styles.blendGroup, imageStyle]}>
       <MaskedImage {...imageProps} layerIndex={-1} testID={testID} />
       {layers?.map((layer, index) => (
         <RotationFrame key={index} rotations={layer.rotations ?? []}>
@@ -128,14 +128,13 @@ export const ImageStack = memo(function ImageStack({
         <View
           key={mode}
           style={[
-            transformStyles.positioned,
-            imageStyle,
+            StyleSheet.absoluteFill,
             { mixBlendMode: mode, backgroundColor: `hsl(0, 0%, ${(gray * 100).toFixed(1)}%)` },
           ]}
         />
       ))}
-    </>
+    </View>
   );
 });
 
-const styles = StyleSheet.create({ clip: { overflow: "hidden" } });
+const styles = StyleSheet.create({ blendGroup: { isolation: "isolate" }, clip: { overflow: "hidden" } });

@@ -2,10 +2,12 @@ import { memo, type ReactElement, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { rotateVector } from "../../../core/geometry/angle";
 import { addVectors, type Point } from "../../../core/geometry/point";
+import type { Rect } from "../../../core/geometry/rect";
 import { overlayColors, radii } from "../../../theme/tokens";
 import { getLoupeRect, getLoupeScale } from "../domain/loupe-layout";
 import { formatSegments, type Projection } from "../domain/shape-paths";
 import { centerRegion, convertToScreen } from "../domain/view-transform";
+import { memoizeContainer } from "./memoize-container";
 import { ColorPath, HaloPath, OverlaySvg } from "./shape-paths";
 import { getPixelLength, getRectStyle, getViewSteps, transformStyles } from "./transform-styles";
 
@@ -43,27 +45,38 @@ const Crosshair = memo(function Crosshair({
   );
 });
 
+const LoupeFrame = memoizeContainer(function LoupeFrame({
+  isVisible,
+  children,
+  ...rect
+}: Rect & { isVisible: boolean; children: ReactNode }): ReactElement {
+  return (
+    <View
+      aria-hidden
+      style={[transformStyles.positioned, styles.loupe, !isVisible && styles.hidden, getRectStyle(rect)]}
+    >
+      {children}
+    </View>
+  );
+});
+
 export function Loupe({ position, color, projection, children }: LoupeProps): ReactElement {
   const { x, y } = position ?? { x: 0, y: 0 };
   const rect = getLoupeRect(convertToScreen({ x, y }, projection.transform), projection.bounds);
   const view = centerRegion({ x, y, width: 0, height: 0 }, getLoupeScale(projection.transform.scale), rect);
   return (
-    <View
-      aria-hidden
-      style={[transformStyles.positioned, styles.loupe, !position && styles.hidden, getRectStyle(rect)]}
-    >
+    <LoupeFrame {...rect} isVisible={position !== null}>
       <View style={[transformStyles.frame, { transform: getViewSteps(view, getPixelLength()) }]}>
         {children}
       </View>
       {position && <Crosshair diameter={rect.width} color={color} />}
-    </View>
+    </LoupeFrame>
   );
 }
 
 const styles = StyleSheet.create({
   loupe: {
     overflow: "hidden",
-    isolation: "isolate",
     pointerEvents: "none",
     backgroundColor: overlayColors.canvas,
     borderRadius: radii.pill,
