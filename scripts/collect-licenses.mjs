@@ -40,11 +40,14 @@ function isShippedPackage([directory, { dev, devOptional }]) {
   return !dev && !devOptional && directory !== "" && existsSync(directory);
 }
 
-const packageLicenses = Object.entries(readJson("package-lock.json").packages)
-  .filter(isShippedPackage)
-  .map(readPackageLicense);
+const { packages } = readJson("package-lock.json");
+const isDirectDependency = ({ name }) => name in packages[""].dependencies;
+const packageLicenses = Object.entries(packages).filter(isShippedPackage).map(readPackageLicense);
 const uniquePackageLicenses = [...new Map(packageLicenses.map((entry) => [entry.name, entry])).values()];
-uniquePackageLicenses.sort((first, second) => first.name.localeCompare(second.name, "en"));
+uniquePackageLicenses.sort(
+  (first, second) =>
+    isDirectDependency(second) - isDirectDependency(first) || first.name.localeCompare(second.name, "en"),
+);
 
 mkdirSync("src/generated", { recursive: true });
 writeFileSync(

@@ -2,6 +2,7 @@ import type { AppDriver } from "./app-driver";
 
 const STEP_COUNT = 8;
 const STEP_LENGTH = 20;
+const REST_DURATION_MS = 150;
 
 /** Swipes the first row of the library to the left, once it accepts swipes. */
 export async function swipeRow({ page }: AppDriver, device: "touch" | "mouse") {
@@ -25,5 +26,7 @@ export async function swipeRow({ page }: AppDriver, device: "touch" | "mouse") {
       touchPoints: [{ x: x - step * STEP_LENGTH, y }],
     });
   }
+  // A finger that lifts while moving starts a fling, and Chromium discards the tap that stops a fling.
+  await page.waitForTimeout(REST_DURATION_MS);
   await session.send("Input.dispatchTouchEvent", { type: "touchEnd", touchPoints: [] });
 }

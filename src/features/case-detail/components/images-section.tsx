@@ -30,7 +30,7 @@ function StageImages({ stage, images }: { stage: Stage; images: readonly CaseIma
   return (
     <View style={[styles.stage, { width: getColumnsWidth(columnSpan, COLUMN_COUNT) }]}>
       <AppText role="heading" aria-level={3} variant="label" color="textMuted">
-        {joinDetails([t(`stages.${stage}`), String(stageImages.length)])}
+        {joinDetails([t(`stages.${stage}`), stageImages.length > 1 ? String(stageImages.length) : null])}
       </AppText>
       <PagedItems items={stageImages} initialCount={COLUMN_COUNT * INITIAL_ROW_COUNT}>
         {(visibleImages) => (

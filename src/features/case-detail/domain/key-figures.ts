@@ -27,6 +27,7 @@ export interface KeyFigures {
   source: string;
   measurement: Measurement;
   figures: KeyFigure[];
+  /** The plan's warnings other than `scaleWarning`. */
   warningCount: number;
   /** Shown in full, because it qualifies every length among the figures. */
   scaleWarning: string | null;
@@ -58,6 +59,7 @@ function summarizePlan(records: PlanRecords, i18n: I18n, formatter: Formatter): 
   const description = presentPlan(records, i18n, formatter)?.description;
   if (description === undefined) return null;
   const { title, rows, cuts, warnings } = description;
+  const scaleWarning = describeCalibrationWarning(image.calibration, i18n.t);
   const hkaFigures = rows.filter(({ key }) => key === "hka").map((row) => buildValueFigure(row.before, i18n));
   const cutFigures = cuts.flatMap((cut) => {
     const level = cuts.length === 1 ? "single" : cut.bone;
@@ -77,8 +79,8 @@ function summarizePlan(records: PlanRecords, i18n: I18n, formatter: Formatter): 
     ]),
     measurement,
     figures: [...hkaFigures, ...cutFigures],
-    warningCount: warnings.length,
-    scaleWarning: describeCalibrationWarning(image.calibration, i18n.t),
+    warningCount: warnings.filter((warning) => warning !== scaleWarning).length,
+    scaleWarning,
   };
 }
 

@@ -2,7 +2,7 @@ import Pencil from "lucide-react-native/icons/pencil";
 import Share from "lucide-react-native/icons/share";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet } from "react-native";
+import { ScrollView, StyleSheet, useWindowDimensions } from "react-native";
 import { Button } from "../../../components/button";
 import { IconButton } from "../../../components/icon-button";
 import { QueryStateScreen } from "../../../components/query-state";
@@ -19,10 +19,13 @@ import { NextStepButton } from "../components/next-step-button";
 import { getNextStep } from "../domain/next-step";
 
 const SCROLL_EVENT_INTERVAL_MS = 50;
+/** Below this window width the two buttons of the bottom bar fit in one row only without the icon. */
+const MIN_WIDTH_FOR_EXPORT_ICON = 375;
 
 export default function CaseDetailScreen({ route, navigation }: ScreenProps<"CaseDetail">): ReactElement {
   const { caseId } = route.params;
   const { t } = useTranslation(["caseDetail", "cases"]);
+  const { width } = useWindowDimensions();
   const query = useDatabaseQuery(["caseDetail", caseId], (database) => loadCaseContents(database, caseId));
   const [isHeadingVisible, setIsHeadingVisible] = useState(true);
 
@@ -37,7 +40,7 @@ export default function CaseDetailScreen({ route, navigation }: ScreenProps<"Cas
   const exportButton = (
     <Button
       variant={nextStep === null ? "primary" : "secondary"}
-      icon={Share}
+      icon={width < MIN_WIDTH_FOR_EXPORT_ICON ? undefined : Share}
       label={t("export.action")}
       onPress={() => navigation.navigate("Export", { caseId })}
     />

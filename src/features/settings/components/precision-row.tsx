@@ -1,7 +1,7 @@
 import DraftingCompass from "lucide-react-native/icons/drafting-compass";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { AppText } from "../../../components/app-text";
 import { Icon } from "../../../components/icon";
 import { SegmentedControl } from "../../../components/segmented-control";
@@ -11,11 +11,12 @@ import { spacing } from "../../../theme/tokens";
 import { useUpdatePreferences } from "../hooks/use-update-preferences";
 
 const EXAMPLE_ANGLE_DEG = 87.4;
-const MIN_TEXT_WIDTH = 100;
+const MIN_TEXT_WIDTH = 130;
 
 export function PrecisionRow(): ReactElement {
   const { t } = useTranslation("settings");
   const { formatNumber } = useFormatter();
+  const { fontScale } = useWindowDimensions();
   const preferences = usePreferences();
   const updatePreferences = useUpdatePreferences();
   const options = [...preferencesSchema.shape.precision.values].map((value) => ({
@@ -25,13 +26,14 @@ export function PrecisionRow(): ReactElement {
   return (
     <View style={styles.row}>
       <Icon icon={DraftingCompass} color="primary" />
-      <View style={styles.text}>
+      <View style={[styles.text, { minWidth: MIN_TEXT_WIDTH * fontScale }]}>
         <AppText variant="bodyStrong">{t("precision.title")}</AppText>
         <AppText variant="caption" color="textMuted">
           {t(preferences.precision === 0 ? "precision.wholeDegrees" : "precision.oneDecimal")}
         </AppText>
       </View>
       <SegmentedControl
+        style={styles.control}
         label={t("precision.title")}
         options={options}
         value={preferences.precision}
@@ -49,5 +51,6 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingVertical: spacing.sm,
   },
-  text: { flex: 1, minWidth: MIN_TEXT_WIDTH },
+  text: { flex: 1 },
+  control: { marginLeft: "auto" },
 });

@@ -65,7 +65,7 @@ test("qualifies a wedge that rests on detector spacing", async () => {
 
   const { scaleWarning } = await summarizeCase({ images, plans: [buildPlan(measurement, image)] });
 
-  expect(scaleWarning).toMatch(/magnification/);
+  expect(scaleWarning).toMatch(/detector/);
 });
 
 test("ignores a practice attempt", async () => {
