@@ -13,7 +13,8 @@ import { parseDataSet, readTransferSyntaxUid } from "./parse-data-set";
 import { countSamples, readPixelFormat } from "./pixel-format";
 import { isCompressed } from "./transfer-syntaxes";
 
-const SLOW_SAMPLE_COUNT = 1e6;
+/** Hermes needs several seconds for a JPEG 2000 image of this size. */
+const SLOW_SAMPLE_COUNT = 250_000;
 
 export interface ConvertedDicom {
   /** The first frame. Encoding a JPEG or a PNG in JavaScript takes seconds on a phone. */
