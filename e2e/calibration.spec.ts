@@ -6,17 +6,26 @@ import { WorkspaceDriver } from "./support/workspace-driver";
 
 const caseRecord = buildCase();
 
-test("acceptance check 4: after a 100 px line is calibrated as 25 mm, a 200 px line measures 50.0 mm", async ({ app, page }) => {
+test("acceptance check 4: after a 100 px line is calibrated as 25 mm, a 200 px line measures 50.0 mm", async ({
+  app,
+  page,
+}) => {
   const image = buildImage(caseRecord, { widthPx: 390, heightPx: 390 });
   await app.startApp({ path: `/images/${image.id}`, cases: [caseRecord], images: [image] });
   const workspace = new WorkspaceDriver(app, image);
 
   await workspace.tapMenuItem("Image actions", /^Calibrat/);
   await expect(page.getByLabel("Known length")).toBeVisible();
-  await workspace.canvas.tapPoints([{ x: 100, y: 200 }, { x: 200, y: 200 }]);
+  await workspace.canvas.tapPoints([
+    { x: 100, y: 200 },
+    { x: 200, y: 200 },
+  ]);
   await page.getByLabel("Known length").fill("25");
   await app.tapButton("Save");
-  await workspace.addMeasurement("lineLength", [{ x: 80, y: 240 }, { x: 280, y: 240 }]);
+  await workspace.addMeasurement("lineLength", [
+    { x: 80, y: 240 },
+    { x: 280, y: 240 },
+  ]);
 
   await expect(workspace.getValueTile("Length")).toContainText("50.0 mm");
 });

@@ -88,7 +88,11 @@ export function CalibrationEditor({ data }: { data: GeometryEditorData<Calibrati
         <CalibrationPrompt method={method} nextKey={nextKey} spanPx={spanPx} pxPerMm={scale?.pxPerMm} />
       )}
       {restoredDraft && <Banner tone="primary" message={translateCommon("form.draftRestored")} />}
-      {notes.length > 0 && <AppText variant="caption" color="textSecondary">{notes.join(" ")}</AppText>}
+      {notes.length > 0 && (
+        <AppText variant="caption" color="textSecondary">
+          {notes.join(" ")}
+        </AppText>
+      )}
     </>
   );
 

@@ -14,7 +14,7 @@ export function DerivedFindings({ findings }: { findings: readonly DerivedFindin
           <Banner key={key} tone="warning" message={`${name}. ${text}`} />
         ) : (
           <View key={key} accessible style={styles.row}>
-            <AppText color="textSecondary">{name}</AppText>
+            <AppText variant="bodyStrong">{name}</AppText>
             <AppText variant="bodyStrong" style={styles.text}>
               {text}
             </AppText>

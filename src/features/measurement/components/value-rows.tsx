@@ -39,7 +39,11 @@ const ValueRow = memo(function ValueRow({ value }: ValueRowProps): ReactElement 
               {remark}
             </AppText>
           )}
-          {reference !== null && <AppText variant="small" color="textMuted">{reference}</AppText>}
+          {reference !== null && (
+            <AppText variant="small" color="textMuted">
+              {reference}
+            </AppText>
+          )}
         </View>
         <View style={styles.quantity}>
           {value.direction !== null && (
@@ -75,7 +79,8 @@ const styles = StyleSheet.create({
   rows: { gap: spacing.sm },
   heading: { flexDirection: "row", flexWrap: "wrap", alignItems: "baseline", columnGap: spacing.sm },
   names: {
-    flexGrow: 1, flexBasis: "40%",
+    flexGrow: 1,
+    flexBasis: "40%",
     flexDirection: "row",
     flexWrap: "wrap",
     alignItems: "baseline",

@@ -22,19 +22,23 @@ interface ValueTileProps extends Pick<FormattedValue, "name" | "number" | "unitS
 const ValueTile = memo(function ValueTile({
   name,
   caption,
-  accessibleName, children,
+  accessibleName,
+  children,
   ...quantity
 }: ValueTileProps): ReactElement {
   const styles = useStyles();
   return (
-    <View accessible role="group" aria-label={accessibleName} style={styles.tile}><View style={styles.texts}>
-      <AppText variant="captionStrong" color="textSecondary">
-        {name}
-      </AppText>
-      <ValueQuantity {...quantity} />
-      <AppText variant="small" color="textSecondary" style={styles.caption}>
-        {caption}
-      </AppText></View>{children}
+    <View accessible role="group" aria-label={accessibleName} style={styles.tile}>
+      <View style={styles.texts}>
+        <AppText variant="captionStrong" color="textSecondary">
+          {name}
+        </AppText>
+        <ValueQuantity {...quantity} />
+        <AppText variant="small" color="textSecondary" style={styles.caption}>
+          {caption}
+        </AppText>
+      </View>
+      {children}
     </View>
   );
 });
@@ -45,7 +49,9 @@ function TileGauge({ value }: { value: FormattedValue }): ReactElement | null {
   if (value.gauge === null) return null;
   return (
     <View style={styles.gauge}>
-      <AppText variant="small" color="textSecondary">{t("range.reference", { range: value.rangeText })}</AppText>
+      <AppText variant="small" color="textSecondary">
+        {t("range.reference", { range: value.rangeText })}
+      </AppText>
       <RangeGauge {...value.gauge} value={value.roundedValue} isOutOfRange={value.isOutOfRange} />
     </View>
   );
@@ -71,7 +77,9 @@ export function ValueTiles({ values }: { values: readonly FormattedValue[] }): R
           isOutOfRange={value.isOutOfRange}
           caption={getCaption(value)}
           accessibleName={[value.name, value.text, value.statusText].filter(Boolean).join(", ")}
-        >{tileValues.length === 1 && <TileGauge value={value} />}</ValueTile>
+        >
+          {tileValues.length === 1 && <TileGauge value={value} />}
+        </ValueTile>
       ))}
     </View>
   );
