@@ -19,7 +19,7 @@ interface DraftOptionsProps {
 }
 
 /** The end vertebrae of a curve. Each row offers only the levels that the other allows. */
-export function CurveLevels({ draft, onChange }: DraftOptionsProps): ReactElement {
+function CurveLevels({ draft, onChange }: DraftOptionsProps): ReactElement {
   const { t } = useTranslation("measurement");
   const { upperLevel, lowerLevel } = draft.options;
   return (

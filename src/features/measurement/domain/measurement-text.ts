@@ -23,7 +23,7 @@ export function formatLevels({ upperLevel, lowerLevel }: MeasurementOptions): st
   return upperLevel && lowerLevel ? `${upperLevel}–${lowerLevel}` : null;
 }
 
-export function getToolName(tool: ToolKey, i18n: I18n): string {
+function getToolName(tool: ToolKey, i18n: I18n): string {
   return i18n.t(`tools:values.${tool}.name`);
 }
 

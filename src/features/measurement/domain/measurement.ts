@@ -13,7 +13,7 @@ export const VERTEBRAL_LEVELS = [
   "L1", "L2", "L3", "L4", "L5", "S1",
 ] as const;
 
-export const landmarkPointSchema = pointSchema.extend({ key: z.string() });
+const landmarkPointSchema = pointSchema.extend({ key: z.string() });
 
 const valuesSchema = z.record(z.string(), z.number());
 

@@ -50,7 +50,7 @@ export interface SegmentDefinition {
   overhang?: number;
 }
 
-export interface SideCheck {
+interface SideCheck {
   /** Each pair is a medial landmark, then a lateral one. */
   pairs: readonly LandmarkPair[];
   /** Whether the landmarks of a pair look alike, so that the user may have exchanged them. */

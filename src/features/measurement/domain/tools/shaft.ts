@@ -37,7 +37,7 @@ export function getShaftAxis(
 }
 
 /** Continues `shaftAxis` as far as the joint. */
-export function buildShaftExtension(shaftAxis: Line, jointLine: Line): Shape {
+function buildShaftExtension(shaftAxis: Line, jointLine: Line): Shape {
   return buildReferenceLine(getSpanningSegment(shaftAxis, [shaftAxis.end, jointLine.start, jointLine.end]));
 }
 
