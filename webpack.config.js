@@ -1,5 +1,6 @@
 const path = require("node:path");
 const CopyPlugin = require("copy-webpack-plugin");
+const MinimizerPlugin = require("minimizer-webpack-plugin");
 const { DefinePlugin } = require("webpack");
 const { GenerateSW } = require("workbox-webpack-plugin");
 
@@ -55,6 +56,8 @@ module.exports = ({ entry }, { mode }) => ({
     new CopyPlugin({ patterns: ["desktop/public", { from: "assets", to: "assets" }] }),
     entry === "desktop" && new GenerateSW(SERVICE_WORKER_OPTIONS),
   ],
+  // webpack's own minifier gives two variables of final-form the same name, which breaks every form.
+  optimization: { minimizer: [new MinimizerPlugin({ minify: MinimizerPlugin.esbuildMinify })] },
   performance: false,
   watchOptions: { ignored: /node_modules/ },
   stats: "minimal",
