@@ -1,8 +1,10 @@
 import { configure } from "@testing-library/react-native";
 import "react-native-gesture-handler/jestSetup";
 import { setUpTests } from "react-native-reanimated";
+import { useModalStore } from "../../src/components/modals/modal-store";
 
 setUpTests();
+beforeEach(() => useModalStore.setState(useModalStore.getInitialState()));
 // A screen's modules are transformed when a test first opens it.
 configure({ asyncUtilTimeout: 30_000 });
 
