@@ -39,7 +39,13 @@ export function locateCharacters(line: TextLine): LocatedCharacter[] {
     .flatMap(({ segment, index }) => {
       const startOffset = line.startOffset + index;
       const rect = getLineRect({ node: line.node, startOffset, endOffset: startOffset + segment.length });
-      return rect === null ? [] : [{ character: segment, rect }];
+      if (rect === null) return [];
+      // The base character takes the grapheme's width, because PDF readers give combining marks none.
+      const markRect = new DOMRect(rect.x, rect.y, 0, rect.height);
+      return [...segment].map((character, characterIndex) => ({
+        character,
+        rect: characterIndex === 0 ? rect : markRect,
+      }));
     })
     .sort((first, second) => first.rect.left - second.rect.left);
 }
