@@ -18,7 +18,7 @@ const LIMB_FIGURE_WIDTH = 120;
 const KNEE_FIGURE_WIDTH = (PAGE_CONTENT_WIDTH - 3 * FIGURE_GAP) / 2 - LIMB_FIGURE_WIDTH;
 const OVERLAY_SCALE = 0.7;
 // The pictures give up the height that cuts and warnings need, so that a plan always fits one page.
-const SHARED_HEIGHT = 480;
+const SHARED_HEIGHT = 460;
 const CUT_HEIGHT = 80;
 const WARNING_HEIGHT = 32;
 const MIN_FIGURE_HEIGHT = 180;
