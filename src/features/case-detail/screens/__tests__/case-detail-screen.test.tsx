@@ -4,7 +4,6 @@ import { buildPlan } from "../../../../../dev/seed/plan-builders";
 import { buildCase, buildImage } from "../../../../../dev/seed/record-builders";
 import { renderApp } from "../../../../../dev/testing/render-app";
 import { pressButtons } from "../../../../../dev/testing/screen-actions";
-import { useModalStore } from "../../../../components/modals/modal-store";
 
 const caseRecord = buildCase();
 const image = buildImage(caseRecord);
@@ -20,9 +19,6 @@ async function openCase(records = {}) {
   await renderApp({ cases: [caseRecord], ...records });
   await pressButtons(/^Right knee HTO/);
 }
-
-// The store is module state, so an unanswered dialog would reappear in the next test.
-beforeEach(() => useModalStore.setState(useModalStore.getInitialState()));
 
 test("closes a case", async () => {
   await openCase();
