@@ -2,9 +2,9 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "../../../components/button";
 import { BottomSheet } from "../../../components/modals/bottom-sheet";
-import { requestConfirmation } from "../../../components/modals/request-choice";
 import { TextField } from "../../../components/text-field";
 import { validateTextLength } from "../../../core/forms/validate-input";
+import { requestDiscardConfirmation } from "../../../hooks/use-exit-guard";
 
 interface AnnotationTextSheetProps {
   initialText: string;
@@ -35,16 +35,7 @@ export function AnnotationTextSheet({
   }
 
   async function closeSheet(): Promise<void> {
-    const canClose =
-      text.trim() === initialText ||
-      (await requestConfirmation({
-        title: t("textSheet.discardTitle"),
-        message: t("textSheet.discardMessage"),
-        confirmLabel: translateCommon("unsavedWork.discard"),
-        cancelLabel: translateCommon("unsavedWork.keepEditing"),
-        isDestructive: true,
-      }));
-    if (canClose) setIsOpen(false);
+    if (text.trim() === initialText || (await requestDiscardConfirmation(translateCommon))) setIsOpen(false);
   }
 
   return (

@@ -5,6 +5,7 @@ import { overlayColors } from "../../../theme/tokens";
 import type { Corner, CornerSizes } from "../domain/corner-layout";
 import type { Handle, Scene, ShapeGroup } from "../domain/scene";
 import type { Shape } from "../domain/shape";
+import { createCanvasProjection } from "../domain/shape-paths";
 import { convertToScreen } from "../domain/view-transform";
 import { useCanvasEvents, type ActiveMark, type CanvasHandlers } from "../hooks/use-canvas-events";
 import { useCanvasLabels } from "../hooks/use-canvas-labels";
@@ -58,10 +59,7 @@ export function CanvasContent(props: CanvasContentProps & LoadedProps): ReactEle
   const isPlacing = props.onPlacePoint !== undefined;
   const settledHandles = useFrozenValue(handles, isDragging);
   const savedShapes = useMemo(() => savedGroups.flatMap((group) => group.shapes), [savedGroups]);
-  const projection = useMemo(
-    () => ({ transform: view.transform, bounds: { x: 0, y: 0, ...view.bounds.viewport }, overlayScale: 1 }),
-    [view],
-  );
+  const projection = useMemo(() => createCanvasProjection(view.transform, view.bounds), [view]);
   const labels = useCanvasLabels({
     savedShapes,
     activeShapes,

@@ -10,7 +10,7 @@ import {
 import { expandRect, type Rect } from "../../../core/geometry/rect";
 import { clipSegment } from "./rect-queries";
 import type { ArcShape, ArrowShape, LabelShape, Shape, TextShape } from "./shape";
-import { convertToScreen, type ViewTransform } from "./view-transform";
+import { clampNumber, convertToScreen, type ViewBounds, type ViewTransform } from "./view-transform";
 
 /** How shapes appear in one viewport. */
 export interface Projection {
@@ -19,6 +19,8 @@ export interface Projection {
   bounds: Rect;
   /** Multiplies every size that is constant on screen. */
   overlayScale: number;
+  /** Also multiplies the radius of arcs; 1 when omitted. */
+  arcScale?: number;
 }
 
 /** All the shapes of one style, as one SVG path in viewport points. */
@@ -35,10 +37,22 @@ type StrokedShape = Exclude<Shape, LabelShape | TextShape>;
 
 const DEFAULT_STROKE_WIDTH = 2;
 const DEFAULT_ARC_RADIUS = 28;
+const FULL_ARC_IMAGE_EDGE = 240;
+const MIN_ARC_SCALE = 0.4;
 const MARKER_RADIUS = 2;
 const ARROWHEAD_ANGLE_DEG = 28;
 const ARROWHEAD_BASE_LENGTH = 9;
 const CLIP_MARGIN = 16;
+
+/** Shrinks the arcs of an image that is narrow on screen, where they would be wider than the limb. */
+export function createCanvasProjection(
+  transform: ViewTransform,
+  { image, viewport }: ViewBounds,
+): Projection {
+  const shortEdge = Math.min(image.widthPx, image.heightPx) * transform.scale;
+  const arcScale = clampNumber(shortEdge / FULL_ARC_IMAGE_EDGE, MIN_ARC_SCALE, 1);
+  return { transform, bounds: { x: 0, y: 0, ...viewport }, overlayScale: 1, arcScale };
+}
 
 function formatPoint({ x, y }: Point): string {
   return `${x.toFixed(2)} ${y.toFixed(2)}`;
@@ -73,9 +87,9 @@ function formatArrowhead(shape: ArrowShape, { transform, overlayScale }: Project
   ]);
 }
 
-function formatArc(shape: ArcShape, { transform, overlayScale }: Projection): string {
+function formatArc(shape: ArcShape, { transform, overlayScale, arcScale = 1 }: Projection): string {
   if (computeLength(shape.startDirection) === 0) return "";
-  const radius = (shape.screenRadius ?? DEFAULT_ARC_RADIUS) * overlayScale;
+  const radius = (shape.screenRadius ?? DEFAULT_ARC_RADIUS) * overlayScale * arcScale;
   const vertex = convertToScreen(shape.vertex, transform);
   const offset = scaleVector(normalizeVector(shape.startDirection), radius);
   const start = formatPoint(addVectors(vertex, offset));

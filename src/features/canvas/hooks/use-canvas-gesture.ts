@@ -33,7 +33,7 @@ function listPointers({ allTouches }: GestureTouchEvent): Pointer[] {
  * `onEvent` runs on the React thread and must keep its identity.
  */
 export function useCanvasGesture(
-  { liveTransform, isTouched }: Viewport,
+  { liveTransform, isTouched, isMovedByUser }: Viewport,
   options: GestureOptions,
   onEvent: (event: CanvasEvent) => void,
 ): ReturnType<typeof usePanGesture> {
@@ -50,7 +50,10 @@ export function useCanvasGesture(
       const { state, event, transform } = reducePointerInput(pointerState.get(), input, context);
       pointerState.set(state);
       isTouched.set(state.mode !== "idle");
-      if (transform) liveTransform.set(transform);
+      if (transform) {
+        isMovedByUser.set(true);
+        liveTransform.set(transform);
+      }
       if (event) scheduleOnRN(onEvent, event);
     }
 
@@ -95,7 +98,7 @@ export function useCanvasGesture(
         dispatchInput({ kind: "cancel" });
       },
     };
-  }, [sharedOptions, pointerState, sequenceCount, liveTransform, isTouched, onEvent]);
+  }, [sharedOptions, pointerState, sequenceCount, liveTransform, isTouched, isMovedByUser, onEvent]);
 
   return usePanGesture(config);
 }

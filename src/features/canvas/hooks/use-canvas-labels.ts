@@ -15,9 +15,11 @@ interface LabelInputs {
   projection: Projection;
   image: ImageSize;
   isDragging: boolean;
-  /** Hides the saved labels, which could cover the next landmark. */
+  /** Hides the labels, which could cover the next landmark. */
   isPlacing: boolean;
 }
+
+const NO_LABELS: PlacedLabel[] = [];
 
 /**
  * Lays out the active labels first, and the saved labels around them. During a drag every label keeps
@@ -29,15 +31,14 @@ export function useCanvasLabels(inputs: LabelInputs): Record<"activeLabels" | "s
   const settledShapes = useFrozenValue(activeShapes, isDragging);
 
   const labels = useMemo(() => {
+    if (isPlacing) return { activeLabels: [], savedLabels: NO_LABELS };
     const reservedRects = [
       ...listCornerRects(cornerSizes, projection.bounds),
       ...settledHandles.map(({ position }) => getPointObstacle(position, projection)),
     ];
     const activeLabels = layOutLabels(settledShapes, image, projection, reservedRects);
     const activeRects = activeLabels.map(({ rect }) => rect);
-    const savedLabels = isPlacing
-      ? []
-      : layOutLabels(savedShapes, image, projection, [...reservedRects, ...activeRects]);
+    const savedLabels = layOutLabels(savedShapes, image, projection, [...reservedRects, ...activeRects]);
     return { activeLabels, savedLabels };
   }, [savedShapes, settledShapes, settledHandles, cornerSizes, image, projection, isPlacing]);
 

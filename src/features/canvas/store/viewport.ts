@@ -30,6 +30,8 @@ export interface Viewport {
   /** Changes on every frame of a gesture or an animation, without a React render. */
   liveTransform: SharedValue<ViewTransform>;
   isTouched: SharedValue<boolean>;
+  /** Whether a pan, a pinch or the wheel made the last change to `liveTransform`. */
+  isMovedByUser: SharedValue<boolean>;
   /** The view for which shapes are projected; null before the first layout. */
   settledView: StoreApi<SettledView | null>;
   setBounds: (bounds: ViewBounds) => void;
@@ -78,6 +80,7 @@ function resizeView({ bounds, transform }: SettledView, nextBounds: ViewBounds):
 export function createViewport(): Viewport {
   const liveTransform = makeMutable<ViewTransform>({ scale: 1, x: 0, y: 0 });
   const isTouched = makeMutable(false);
+  const isMovedByUser = makeMutable(false);
   const settledView = createStore<SettledView | null>(() => null);
   let target: ViewTarget | null = fitWholeImage;
   let targetBounds: ViewBounds | null = null;
@@ -91,6 +94,7 @@ export function createViewport(): Viewport {
   }
 
   function showView(view: SettledView, isAnimated: boolean): void {
+    isMovedByUser.set(false);
     liveTransform.set(isAnimated ? withTiming(view.transform, ANIMATION) : view.transform);
     settleView(view);
   }
@@ -127,6 +131,7 @@ export function createViewport(): Viewport {
     const previous = wheelTransform ?? view.transform;
     const transform = moveView(previous, screenPosition, screenPosition, zoomFactor, view.bounds);
     wheelTransform = transform;
+    isMovedByUser.set(true);
     liveTransform.set(transform);
     clearTimeout(wheelTimeoutId);
     wheelTimeoutId = setTimeout(() => endNavigation(transform), WHEEL_SETTLE_DELAY_MS);
@@ -138,6 +143,7 @@ export function createViewport(): Viewport {
     zoomAt,
     liveTransform,
     isTouched,
+    isMovedByUser,
     settledView,
     setBounds,
     endNavigation,

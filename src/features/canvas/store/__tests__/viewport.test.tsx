@@ -76,3 +76,10 @@ test.each([0, 1])("a linked viewport follows the zoom of viewport %d", async (le
   await waitFor(() => expect(getTransform(follower)).toEqual(expectedTransform));
   expect(follower.liveTransform.get()).toEqual(expectedTransform);
 });
+
+test("a linked viewport does not follow a refit of the other", () => {
+  const [leader, follower] = [createFittedViewport(), createFittedViewport()];
+  renderHook(() => useLinkedViewports(leader, follower, true));
+  resizeViewport(leader, 400, 300);
+  expect(getTransform(follower)).toEqual({ scale: 0.25, x: 75, y: 0 });
+});
