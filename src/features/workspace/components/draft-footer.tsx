@@ -1,9 +1,11 @@
 import X from "lucide-react-native/icons/x";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 import { Button } from "../../../components/button";
 import { ButtonRow } from "../../../components/button-row";
 import { useAppNavigation } from "../../../navigation/routes";
+import { spacing } from "../../../theme/tokens";
 import { findHeadDraft } from "../domain/draft-edits";
 import { useDraftEditor } from "../hooks/use-draft-editor";
 import { useSaveDrafts } from "../hooks/use-save-drafts";
@@ -31,6 +33,7 @@ export function DraftFooter(): ReactElement {
       label={t("actions.save")}
       isDisabled={!canSave || isSaving}
       onPress={saveDrafts}
+      style={styles.compactButton}
     />
   );
 
@@ -51,8 +54,11 @@ export function DraftFooter(): ReactElement {
           label={t("workspace:osteotomy.plan")}
           isDisabled={isSaving}
           onPress={() => saveDrafts(openPlanner)}
+          style={styles.compactButton}
         />
       )}
     </ActionRow>
   );
 }
+
+const styles = StyleSheet.create({ compactButton: { paddingHorizontal: spacing.md } });

@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { spacing } from "../../../theme/tokens";
 import { DerivedFindings } from "../../measurement/components/derived-findings";
 import { ValueRows } from "../../measurement/components/value-rows";
@@ -20,7 +20,9 @@ interface LiveResults {
   findings: DerivedFinding[];
 }
 
-const MAX_MERGED_TILE_COUNT = 3;
+const SHORT_ROW_TILE_COUNT = 3;
+/** In a narrower window a fourth tile would wrap to a row of its own. */
+const FULL_ROW_MIN_WIDTH = 360;
 
 /** Merges the short lists of a guided pass into rows. A row holds each value key once. */
 function mergeTileRows(valueLists: readonly ValueList[]): ValueList[] {
@@ -29,7 +31,7 @@ function mergeTileRows(valueLists: readonly ValueList[]): ValueList[] {
     const row = rows.at(-1);
     const mergedValues = [...(row?.values ?? []), ...values];
     const hasUniqueKeys = new Set(mergedValues.map(({ key }) => key)).size === mergedValues.length;
-    if (row && hasUniqueKeys && mergedValues.length <= MAX_MERGED_TILE_COUNT) row.values = mergedValues;
+    if (row && hasUniqueKeys && mergedValues.length <= SHORT_ROW_TILE_COUNT) row.values = mergedValues;
     else rows.push({ id, values });
   }
   return rows;
@@ -62,13 +64,15 @@ function useLiveResults(): LiveResults {
 /** The leading values of the active measurements and their warnings. They follow a drag. */
 export function LiveSummary(): ReactElement | null {
   const { valueLists, findings } = useLiveResults();
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < FULL_ROW_MIN_WIDTH;
   if (valueLists.length === 0) return null;
   return (
     <>
       <View style={styles.tiles}>
         {mergeTileRows(valueLists).map(({ id, values }) => (
           <View key={id} style={values.length > 2 ? styles.fullRow : styles.partialRow}>
-            <ValueTiles values={values} />
+            <ValueTiles values={isNarrow ? values.slice(0, SHORT_ROW_TILE_COUNT) : values} />
           </View>
         ))}
       </View>

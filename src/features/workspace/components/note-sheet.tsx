@@ -2,11 +2,11 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "../../../components/button";
 import { BottomSheet } from "../../../components/modals/bottom-sheet";
-import { requestConfirmation } from "../../../components/modals/request-choice";
 import { TextField } from "../../../components/text-field";
 import { convertBlankToNull } from "../../../core/forms/form-values";
 import { validateTextLength } from "../../../core/forms/validate-input";
 import { useCommand } from "../../../hooks/use-command";
+import { requestDiscardConfirmation } from "../../../hooks/use-exit-guard";
 import type { Measurement } from "../../measurement/domain/measurement";
 import { getMeasurementTitle } from "../../measurement/domain/measurement-text";
 import { createUpdatePatch } from "../domain/measurement-patch";
@@ -34,13 +34,7 @@ export function NoteSheet({ measurement, onClosed }: NoteSheetProps): ReactEleme
   }, setSaveError);
 
   async function requestClose(): Promise<void> {
-    const question = {
-      title: t("unsavedWork.title"),
-      message: t("unsavedWork.message"),
-      confirmLabel: t("unsavedWork.discard"),
-      cancelLabel: t("unsavedWork.keepEditing"),
-    };
-    if (!isChanged || (await requestConfirmation({ ...question, isDestructive: true }))) setIsOpen(false);
+    if (!isChanged || (await requestDiscardConfirmation(t))) setIsOpen(false);
   }
 
   return (

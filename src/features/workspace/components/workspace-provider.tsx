@@ -1,10 +1,13 @@
+import { useIsFocused } from "@react-navigation/native";
 import { useQuery } from "@tanstack/react-query";
 import { useEffect, useId, type ReactElement, type ReactNode } from "react";
 import { QueryStateScreen } from "../../../components/query-state";
 import type { SqlExecutor } from "../../../core/database/sql";
+import { RecordNotFoundError } from "../../../core/errors";
 import { useStorage } from "../../../core/storage/storage-context";
 import { useDraftAutosave } from "../../../hooks/use-draft-autosave";
 import { useExitGuard } from "../../../hooks/use-exit-guard";
+import { useAppNavigation } from "../../../navigation/routes";
 import type { WorkspaceSource } from "../data/workspace-source";
 import { hasUnsavedChanges } from "../domain/snapshot";
 import {
@@ -22,6 +25,17 @@ interface WorkspaceProviderProps {
   children: ReactNode;
 }
 
+/** Closes the screen when the user returns to it after deleting its image. Other failures can be retried. */
+function ReloadFailure({ error }: { error: Error }): ReactElement {
+  const navigation = useAppNavigation();
+  const { reloadRecords } = useWorkspaceActions();
+  const shouldClose = useIsFocused() && error instanceof RecordNotFoundError;
+  useEffect(() => {
+    if (shouldClose) navigation.goBack();
+  }, [shouldClose, navigation]);
+  return <QueryStateScreen query={{ error, refetch: reloadRecords }} />;
+}
+
 /** Follows other screens' commits, autosaves the drafts and asks before unsaved work is discarded. */
 function StorageSync({ children }: { children: ReactNode }): ReactNode {
   const { database } = useStorage();
@@ -37,7 +51,7 @@ function StorageSync({ children }: { children: ReactNode }): ReactNode {
   useExitGuard(loadError === null && (hasUnsavedDrafts || hasUnsavedAnnotations), discardDraft);
   useEffect(() => database.subscribeToCommits(reloadRecords), [database, reloadRecords]);
 
-  return loadError ? <QueryStateScreen query={{ error: loadError, refetch: reloadRecords }} /> : children;
+  return loadError ? <ReloadFailure error={loadError} /> : children;
 }
 
 export function WorkspaceProvider({ loadSource, children }: WorkspaceProviderProps): ReactElement {

@@ -144,6 +144,14 @@ test("an annotation that could not be stored is reported and stored on retry", a
   await expectRecords(workspace, { annotations: [{ geometry: { points: [ANKLE, MOVED_ANKLE] } }] });
 });
 
+test("deleting the image returns to the case", async () => {
+  await openWorkspace(image, { cases: [caseRecord] });
+
+  await pressButtons("Image actions", "Image details", "Delete image", /^Delete/);
+
+  expect(await screen.findByRole("button", { name: "Add image" })).toBeOnTheScreen();
+});
+
 test("a drag among 50 measurements renders only the active shapes and the values", async () => {
   const others = Array.from({ length: 49 }, () => buildMeasurement(image, { tool: "lineLength" }));
   await openLimb({ measurements: [limb, ...others] });
