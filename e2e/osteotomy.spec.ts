@@ -175,3 +175,14 @@ test("the simulation moves the ankle's pixels and leaves the other leg still", a
   expect(await hasDisc(ankle)).toBe(false);
   expect(await hasDisc(otherAnkle)).toBe(true);
 });
+
+test("a tablet shows the limb before and after side by side", async ({ app, page }) => {
+  await page.setViewportSize({ width: 1180, height: 820 });
+  await openPlanner(app, savedPlanOptions);
+
+  const beforePane = await page.getByTestId("limb-pane-before").boundingBox();
+  const afterPane = await page.getByTestId("limb-pane-after").boundingBox();
+
+  expect(afterPane.y).toBe(beforePane.y);
+  expect(afterPane.x).toBeGreaterThan(beforePane.x + beforePane.width);
+});

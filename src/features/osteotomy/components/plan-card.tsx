@@ -55,7 +55,10 @@ function PlanCardContent({
           </View>
         ))}
         <AppText variant="caption" color="textMuted">
-          {joinDetails([measurement.side && t(`sides.${measurement.side}`), description.target])}
+          {joinDetails([
+            measurement.side && t(`sides.${measurement.side}`),
+            t("labels.target", { ns: "osteotomy", value: description.target }),
+          ])}
         </AppText>
       </View>
     </>

@@ -6,6 +6,7 @@ import { MessageState } from "../../../components/message-state";
 import { Screen } from "../../../components/screen";
 import { ScreenHeader } from "../../../components/screen-header";
 import { joinDetails } from "../../../core/i18n/join-details";
+import { useWindowLayout } from "../../../hooks/use-window-layout";
 import { useAppNavigation } from "../../../navigation/routes";
 import { CanvasScreen } from "../../canvas/components/canvas-screen";
 import { canRedo, canUndo } from "../../canvas/domain/history";
@@ -23,7 +24,8 @@ interface PlanEditorProps {
 }
 
 function PlannerLayout({ source }: PlanEditorProps): ReactElement {
-  const { image, measurement } = source;
+  const { caseRecord, image, measurement } = source;
+  const { isWide } = useWindowLayout();
   const { t } = useTranslation();
   const { store } = usePlanner();
   const historyState = usePlannerState(({ history }) => ({
@@ -34,6 +36,7 @@ function PlannerLayout({ source }: PlanEditorProps): ReactElement {
     <CanvasScreen
       title={t("title", { ns: "osteotomy" })}
       subtitle={joinDetails([
+        isWide ? caseRecord.label : null,
         measurement.side && t(`sides.${measurement.side}`),
         t(`stages.${image.stage}`),
         describeCalibrationStatus(image.calibration, t),
