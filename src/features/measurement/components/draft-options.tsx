@@ -46,7 +46,7 @@ export function DraftOptions({ draft, onChange }: DraftOptionsProps): ReactEleme
   const { id: draftId, options } = draft;
   const tool = getTool(draft.tool);
   // Not every turned film raises the question: two S1 corners, or an inverted heel, cannot reveal it.
-  const dependsOnGravity = tool.group === "spine" || tool.uprightCheck !== undefined;
+  const dependsOnGravity = (tool.group === "spine" && !tool.isSpinalCurve) || tool.uprightCheck !== undefined;
   const offersSuperior =
     dependsOnGravity && (draft.groupId === null || options.superiorDirection !== undefined);
   const switches = [

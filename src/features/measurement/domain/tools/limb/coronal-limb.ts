@@ -29,7 +29,7 @@ import {
 } from "./limb-segments";
 import { mptaValue } from "./mpta";
 
-const landmarks = [
+export const LIMB_LANDMARKS = [
   "hipCenter",
   "kneeCenter",
   "condyleMedial",
@@ -39,7 +39,7 @@ const landmarks = [
   "ankleCenter",
 ] as const;
 
-type LimbLandmarks = Landmarks<(typeof landmarks)[number]>;
+type LimbLandmarks = Landmarks<(typeof LIMB_LANDMARKS)[number]>;
 
 /** The plateau landmarks name the medial side, so no value depends on the stored side. */
 function getMedialSign({ kneeCenter, ankleCenter, plateauMedial, plateauLateral }: LimbLandmarks): Sign {
@@ -57,13 +57,13 @@ function defineLength<Key extends LandmarkKey>(key: ValueKey, start: Key, end: K
 
 const limbHka = defineValue({
   ...hkaValue,
-  landmarks,
+  landmarks: LIMB_LANDMARKS,
   evaluate: (points) => constructKneeDeviation(points, getMedialSign(points)),
 });
 
 const limbJlca = defineValue({
   ...jlcaValue,
-  landmarks,
+  landmarks: LIMB_LANDMARKS,
   evaluate: (points) => constructJointConvergence(points, getVector(points.kneeCenter, points.ankleCenter)),
 });
 
@@ -71,7 +71,7 @@ const mechanicalAxisDeviation = defineValue({
   key: "mechanicalAxisDeviation",
   unit: "mm",
   directions: { negative: "lateral", positive: "medial" },
-  landmarks,
+  landmarks: LIMB_LANDMARKS,
   evaluate: (points) => {
     const mechanicalAxis = createLine(points.hipCenter, points.ankleCenter);
     return {
@@ -84,7 +84,7 @@ const mechanicalAxisDeviation = defineValue({
 const weightBearingLine = defineValue({
   key: "weightBearingLine",
   unit: "pct",
-  landmarks,
+  landmarks: LIMB_LANDMARKS,
   evaluate: ({ hipCenter, ankleCenter, plateauMedial, plateauLateral }) => {
     const plateauLine = createLine(plateauMedial, plateauLateral);
     const intersection = intersectLines(plateauLine, createLine(hipCenter, ankleCenter));
@@ -96,7 +96,7 @@ const arithmeticHka = defineValue({
   key: "arithmeticHka",
   unit: "deg",
   directions: hkaValue.directions,
-  landmarks,
+  landmarks: LIMB_LANDMARKS,
   evaluate: (points, orientation) => ({
     value: mptaValue.evaluate(points, orientation).value - ldfaValue.evaluate(points, orientation).value,
     shapes: [],
@@ -106,7 +106,7 @@ const arithmeticHka = defineValue({
 const arithmeticJlo = defineValue({
   key: "arithmeticJlo",
   unit: "deg",
-  landmarks,
+  landmarks: LIMB_LANDMARKS,
   evaluate: (points, orientation) => ({
     value: mptaValue.evaluate(points, orientation).value + ldfaValue.evaluate(points, orientation).value,
     shapes: [],
@@ -117,7 +117,7 @@ export const coronalLimb: ToolDefinition = {
   key: "coronalLimb",
   group: "limb",
   view: "longLeg",
-  landmarks,
+  landmarks: LIMB_LANDMARKS,
   values: [
     limbHka,
     mptaValue,

@@ -25,7 +25,7 @@ function isFilmOnItsSide(upper: Line, lower: Line, orientation: Orientation): bo
 const value = defineValue({
   key: "cobbAngle",
   unit: "deg",
-  reference: { range: { max: 10, isMaxExclusive: true }, minAge: 0, gauge: { min: 0, max: 60, step: 10 } },
+  reference: { range: { max: 10, isMaxExclusive: true }, minAge: 0, gauge: { min: 0, max: 100, step: 20 } },
   landmarks: ["upperEndplateStart", "upperEndplateEnd", "lowerEndplateStart", "lowerEndplateEnd"],
   evaluate: (points, orientation) => {
     const upper = directRightward(
