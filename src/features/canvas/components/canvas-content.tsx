@@ -33,6 +33,8 @@ export interface CanvasContentProps
   selectedHandleKey?: string | null;
   /** The color of the point that a hold is about to place. */
   placementColor?: string;
+  /** False hides the floating buttons and the slots, for a canvas that is too narrow for them. */
+  hasControls?: boolean;
 }
 
 interface LoadedProps extends Pick<ImageStackProps, "uri" | "RotationFrame" | "onError"> {
@@ -137,20 +139,22 @@ export function CanvasContent(props: CanvasContentProps & LoadedProps): ReactEle
         canDraw={drawing !== undefined}
         onEvent={handleEvent}
       />
-      <CanvasControls
-        filePath={image.filePath}
-        viewportHeight={view.bounds.viewport.height}
-        canNudge={canNudge}
-        openControl={openControl}
-        onOpenControl={setOpenControl}
-        onFit={viewport.fitImage}
-        onNudge={nudgeHandle}
-        onCornerLayout={recordCornerSize}
-        buttons={props.buttons}
-        topLeft={props.topLeft}
-        topRight={props.topRight}
-        bottomLeft={props.bottomLeft}
-      />
+      {props.hasControls !== false && (
+        <CanvasControls
+          filePath={image.filePath}
+          viewportHeight={view.bounds.viewport.height}
+          canNudge={canNudge}
+          openControl={openControl}
+          onOpenControl={setOpenControl}
+          onFit={viewport.fitImage}
+          onNudge={nudgeHandle}
+          onCornerLayout={recordCornerSize}
+          buttons={props.buttons}
+          topLeft={props.topLeft}
+          topRight={props.topRight}
+          bottomLeft={props.bottomLeft}
+        />
+      )}
       <Loupe position={loupePosition} color={selectedHandle?.color ?? placementColor} projection={projection}>
         <ImageStack {...stackProps} layers={loupePosition ? layers : undefined} />
       </Loupe>

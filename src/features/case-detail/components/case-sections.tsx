@@ -10,8 +10,10 @@ import { FollowUpsSection } from "./follow-ups-section";
 import { ImagesSection } from "./images-section";
 import { MeasurementsSection } from "./measurements-section";
 import { NotesSection } from "./notes-section";
+import { OutcomesSection } from "./outcomes-section";
 import { PlansSection } from "./plans-section";
 import { SummaryTiles } from "./summary-tiles";
+import { TrendsSection } from "./trends-section";
 
 /** The body of Case Detail: one column on a phone, two on a wide window. */
 export const CaseSections = memo(function CaseSections({
@@ -33,8 +35,10 @@ export const CaseSections = memo(function CaseSections({
         </View>
         <View style={columnStyle}>
           <PlansSection contents={contents} />
+          <OutcomesSection contents={contents} />
           <FindingsSection contents={contents} />
           <FollowUpsSection contents={contents} />
+          <TrendsSection contents={contents} />
           <NotesSection caseRecord={caseRecord} />
           <ExportSection caseId={caseRecord.id} />
         </View>

@@ -8,20 +8,25 @@ import { FIGURE_GAP, type ReportFigure } from "../../report/domain/report";
 import { HighlightedText } from "./highlighted-text";
 
 const MAX_HEIGHT = 560;
-/** Below this width a row of more than two figures wraps, so that their labels stay legible. */
+/** Below this width a row holds one chart or two radiographs, so that their labels stay legible. */
 const WRAP_WIDTH = 520;
 const MIN_CAPTION_WIDTH = 80;
+
+function applyPreviewPath(figure: ReportFigure): ReportFigure {
+  if (!figure.scene) return figure;
+  const { scene, previewPath = scene.image.filePath } = figure;
+  return { ...figure, scene: { ...scene, image: { ...scene.image, filePath: previewPath } } };
+}
 
 function PreviewFigure({ figure, scale }: { figure: ReportFigure; scale: number }): ReactElement {
   const { t } = useTranslation("export");
   const [hasFailed, setHasFailed] = useState(false);
-  const { scene, previewPath = scene.image.filePath } = figure;
   const width = figure.width * scale;
   return (
     <View style={[styles.figure, { width: Math.max(width, MIN_CAPTION_WIDTH) }]}>
       <View accessible role="img" aria-label={figure.caption}>
         <FigureView
-          figure={{ ...figure, scene: { ...scene, image: { ...scene.image, filePath: previewPath } } }}
+          figure={applyPreviewPath(figure)}
           width={width}
           height={figure.height * scale}
           onError={() => setHasFailed(true)}
@@ -49,7 +54,8 @@ export function PreviewFigures({
   figures: readonly ReportFigure[];
   width: number;
 }): ReactElement {
-  const firstRow = width < WRAP_WIDTH ? figures.slice(0, 2) : figures;
+  const narrowColumnCount = figures.some((figure) => figure.trend) ? 1 : 2;
+  const firstRow = width < WRAP_WIDTH ? figures.slice(0, narrowColumnCount) : figures;
   const rowWidth = firstRow.reduce((sum, figure) => sum + figure.width, 0);
   // One point of slack keeps rounding from wrapping the row.
   const availableWidth = width - (firstRow.length - 1) * FIGURE_GAP - 1;

@@ -10,16 +10,19 @@ async function isBlankExpected(viewCapture: ViewCapture, { image, masks = [] }: 
   return (await viewCapture.inspectImage(image.filePath)).isBlank;
 }
 
-/** Rejects when the capture of `scene` has the wrong size or is blank, which the platforms do not report. */
+/**
+ * Rejects when the capture has the wrong size or is blank, which the platforms do not report.
+ * `scene` is undefined for a chart.
+ */
 export async function verifyCapture(
   viewCapture: ViewCapture,
-  scene: Scene,
+  scene: Scene | undefined,
   { path, size }: CaptureTarget,
 ): Promise<void> {
   const { width, height, isBlank } = await viewCapture.inspectImage(path);
   if (width !== size.width || height !== size.height) {
     throw new Error(`Capture size must be ${size.width}x${size.height}, received ${width}x${height}`);
   }
-  if (isBlank && !(await isBlankExpected(viewCapture, scene)))
+  if (isBlank && !(scene && (await isBlankExpected(viewCapture, scene))))
     throw new Error(`Capture is blank: path=${path}`);
 }

@@ -4,8 +4,10 @@ import { buildFindingsSections } from "./sections/findings-sections";
 import { buildFollowUpSections } from "./sections/follow-up-sections";
 import { buildImageSections } from "./sections/image-sections";
 import { buildMeasurementSections } from "./sections/measurement-sections";
+import { buildOutcomeSections } from "./sections/outcome-sections";
 import { buildPatientSections } from "./sections/patient-sections";
 import { buildPlanSections } from "./sections/plan-sections";
+import { buildTrendSections } from "./sections/trend-sections";
 
 /** In page order. */
 const SECTION_BUILDERS: readonly ((context: ReportContext) => ReportSection[])[] = [
@@ -13,8 +15,10 @@ const SECTION_BUILDERS: readonly ((context: ReportContext) => ReportSection[])[]
   buildFindingsSections,
   buildMeasurementSections,
   buildPlanSections,
+  buildOutcomeSections,
   buildImageSections,
   buildFollowUpSections,
+  buildTrendSections,
 ];
 
 export function buildReport(context: ReportContext): Report {

@@ -1,24 +1,26 @@
 import type { Size } from "../../../core/geometry/rect";
 import type { Scene } from "../../canvas/domain/scene";
+import type { Trend } from "../../comparison/domain/trends";
 
 /** The width of a page's content. Report lengths are in CSS pixels. */
 export const PAGE_CONTENT_WIDTH = 686;
 export const FIGURE_GAP = 8;
 
-/** A picture that keeps its proportions, lines and labels included, at any size. */
-export interface Figure extends Size {
-  scene: Scene;
+interface FigureFrame extends Size {
   /** The scale of lines and labels at `width`. */
   overlayScale: number;
 }
 
-export interface ReportFigure extends Figure {
+/** A radiograph or a chart that keeps its proportions, lines and labels included, at any size. */
+export type Figure = FigureFrame & ({ scene: Scene; trend?: never } | { trend: Trend; scene?: never });
+
+export type ReportFigure = Figure & {
   caption: string;
   /** What the user wrote about or on the picture. */
   userTexts: string[];
   /** A smaller file for the preview, which shows many figures at once. */
   previewPath?: string;
-}
+};
 
 export interface ReportField {
   label: string;

@@ -1,0 +1,93 @@
+import type { ReactElement } from "react";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { AppText } from "../../../components/app-text";
+import { usePalette } from "../../../theme/surface";
+import { spacing } from "../../../theme/tokens";
+import type { FormattedValue } from "../../measurement/domain/format-value";
+import type { ComparisonRow } from "../domain/image-values";
+
+/** Above this font scale, a name does not fit beside its values. */
+const MAX_INLINE_FONT_SCALE = 1.3;
+
+interface ValueTableProps {
+  /** Heads the column of names. */
+  title?: string | null;
+  /** The title of each value of a row, then that of the difference. */
+  columns: readonly string[];
+  rows: readonly ComparisonRow[];
+  /** Gives each row's full name a line of its own. */
+  hasFullNames?: boolean;
+}
+
+function describeRow({ values, difference }: ComparisonRow, columns: readonly string[]): string {
+  const texts = values.map(({ text, isOutOfRange, statusText }) =>
+    isOutOfRange ? `${text} (${statusText})` : text,
+  );
+  const cells = [...texts, difference].map((text, index) => `${columns[index]} ${text}`);
+  return `${values[0].name}: ${cells.join(", ")}`;
+}
+
+function ValueCell({ value }: { value: FormattedValue }): ReactElement {
+  const { quantity, direction, isOutOfRange, statusText } = value;
+  const remark = direction ?? (isOutOfRange ? statusText : null);
+  return (
+    <View style={styles.cell}>
+      <AppText color={isOutOfRange ? "warning" : "text"} style={styles.number}>
+        {quantity}
+      </AppText>
+      {remark !== null && (
+        <AppText variant="small" color={isOutOfRange ? "warning" : "textSecondary"} style={styles.number}>
+          {remark}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+/** Values in columns, with the difference at the end of each row. */
+export function ValueTable({ title, columns, rows, hasFullNames }: ValueTableProps): ReactElement {
+  const { divider } = usePalette();
+  const { fontScale } = useWindowDimensions();
+  const nameStyle = hasFullNames || fontScale > MAX_INLINE_FONT_SCALE ? styles.fullLine : styles.cell;
+  return (
+    <View>
+      <View style={styles.row}>
+        <View style={nameStyle}>{Boolean(title) && <AppText variant="smallStrong">{title}</AppText>}</View>
+        {columns.map((column, index) => (
+          <View key={index} aria-hidden style={styles.cell}>
+            <AppText variant="smallStrong" color="textSecondary" style={styles.number}>
+              {column}
+            </AppText>
+          </View>
+        ))}
+      </View>
+      {rows.map((row) => (
+        <View
+          key={row.values[0].key}
+          accessible
+          role="group"
+          aria-label={describeRow(row, columns)}
+          style={[styles.row, styles.bodyRow, { borderTopColor: divider }]}
+        >
+          <AppText variant={hasFullNames ? "captionStrong" : "bodyStrong"} style={nameStyle}>
+            {hasFullNames ? row.values[0].fullName : row.values[0].name}
+          </AppText>
+          {row.values.map((value, index) => (
+            <ValueCell key={index} value={value} />
+          ))}
+          <AppText variant="bodyStrong" color="primary" style={[styles.cell, styles.number]}>
+            {row.difference}
+          </AppText>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", flexWrap: "wrap", columnGap: spacing.xs, paddingVertical: spacing.xs },
+  bodyRow: { borderTopWidth: 1 },
+  fullLine: { width: "100%" },
+  cell: { flex: 1 },
+  number: { textAlign: "right" },
+});
