@@ -2,7 +2,7 @@ import * as z from "zod";
 import { idSchema, instantSchema } from "../../../core/field-schemas";
 import { pointSchema } from "../../../core/geometry/point";
 
-export const PROCEDURES = ["HTO_open", "HTO_close", "DFO_open", "DFO_close"] as const;
+const PROCEDURES = ["HTO_open", "HTO_close", "DFO_open", "DFO_close"] as const;
 export const WHAT_IF_MODES = ["angle", "wedge"] as const;
 
 const cutSchema = z.object({

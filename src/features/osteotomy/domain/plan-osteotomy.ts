@@ -39,7 +39,7 @@ export interface PlanParameters extends Cut {
   femoralLevel?: (Cut & { targetLdfa: number }) | null;
 }
 
-export interface PlanInput extends PlanParameters {
+interface PlanInput extends PlanParameters {
   points: readonly LandmarkPoint[];
   /** Ignored: the cut starts at `hinge`. */
   cutStart?: Point;
@@ -77,7 +77,7 @@ export interface PlanSolution {
   plateauWidthMm: number | null;
 }
 
-export interface PlanRejection {
+interface PlanRejection {
   ok: false;
   reason: CutRejection | "invalidLimb" | "wedgeTypeMismatch" | "targetUnreachable" | "calibrationRequired";
   /** The bone of the rejected cut. */
