@@ -2,18 +2,8 @@ import { rotatePoint } from "../../../core/geometry/angle";
 import { computeCrossProduct, computeDistance, getVector, type Point } from "../../../core/geometry/point";
 import { computeMeasurement } from "../../measurement/domain/compute-measurement";
 import type { LandmarkPoint } from "../../measurement/domain/measurement";
+import { LIMB_LANDMARKS } from "../../measurement/domain/tools/limb/coronal-limb";
 import type { Bone } from "./procedure";
-
-/** From proximal to distal. */
-const LIMB_LANDMARKS = [
-  "hipCenter",
-  "kneeCenter",
-  "condyleMedial",
-  "condyleLateral",
-  "plateauMedial",
-  "plateauLateral",
-  "ankleCenter",
-] as const;
 
 const ALIGNMENT_KEYS = [
   "hka",
@@ -60,7 +50,9 @@ export function createMeasuredLimb(
 
 /** Rotates the landmarks that lie distal to a cut in `bone`. */
 export function rotateDistalLandmarks(limb: Limb, bone: Bone, hinge: Point, rotationDeg: number): Limb {
-  const distalLandmarks = LIMB_LANDMARKS.slice(bone === "femur" ? 1 : -1);
+  const distalLandmarks = LIMB_LANDMARKS.filter((key) =>
+    bone === "femur" ? key !== "hipCenter" : key === "ankleCenter",
+  );
   const rotatedLimb = { ...limb };
   for (const key of distalLandmarks) rotatedLimb[key] = rotatePoint(limb[key], hinge, rotationDeg);
   return rotatedLimb;
