@@ -18,7 +18,7 @@ import { RadiographDrawing, TipDrawing } from "./import-drawings";
 
 const FORMAT_NAMES = ["DICOM", "JPEG", "PNG", "WebP", "HEIC"];
 const CAMERA_TIPS = ["squareOn", "fillFrame", "includeRuler"] as const;
-const MIN_DRAWING_HEIGHT = 72;
+const MIN_DRAWING_HEIGHT = 100;
 const MAX_DRAWING_HEIGHT = 260;
 
 /** Takes the window height that remains after `reservedHeight`, and gives way in a low window. */

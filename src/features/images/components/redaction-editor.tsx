@@ -1,13 +1,19 @@
 import Plus from "lucide-react-native/icons/plus";
 import Trash from "lucide-react-native/icons/trash-2";
-import type { Dispatch, ReactElement, ReactNode, SetStateAction } from "react";
+import {
+  useLayoutEffect,
+  type Dispatch,
+  type ReactElement,
+  type ReactNode,
+  type SetStateAction,
+} from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { AppText } from "../../../components/app-text";
 import { Button } from "../../../components/button";
 import { ButtonRow } from "../../../components/button-row";
 import type { Point } from "../../../core/geometry/point";
-import { getBoundingRect } from "../../../core/geometry/rect";
+import { expandRect, getBoundingRect } from "../../../core/geometry/rect";
 import { CanvasScreen } from "../../canvas/components/canvas-screen";
 import { ImageCanvas } from "../../canvas/components/image-canvas";
 import {
@@ -17,7 +23,7 @@ import {
   type EditPhase,
   type History,
 } from "../../canvas/domain/history";
-import type { CanvasImage } from "../../canvas/domain/scene";
+import { getImageRect, type CanvasImage } from "../../canvas/domain/scene";
 import { useViewport } from "../../canvas/hooks/use-viewport";
 import {
   addDefaultRedaction,
@@ -31,6 +37,9 @@ import {
   type RedactionTarget,
 } from "../domain/redaction";
 import { createHistoryControls } from "./history-controls";
+
+/** Names are printed at the edges of an image, where handles need room. */
+const VIEW_MARGIN_FRACTION = 0.05;
 
 interface RedactionEditorProps {
   image: CanvasImage;
@@ -53,6 +62,12 @@ export function RedactionEditor({
   const handles = buildRedactionHandles(history.present);
   const findTarget = (key: string): RedactionTarget | null =>
     handles.find((handle) => handle.key === key)?.target ?? null;
+
+  const { widthPx, heightPx } = image;
+  useLayoutEffect(() => {
+    const margin = VIEW_MARGIN_FRACTION * Math.max(widthPx, heightPx);
+    viewport.focusRegion(expandRect(getImageRect({ widthPx, heightPx }), margin));
+  }, [viewport, widthPx, heightPx]);
 
   function editState(createState: (state: RedactionState) => RedactionState, phase?: EditPhase): void {
     setHistory((current) => recordEdit(current, createState(getCommittedState(current)), phase));
@@ -78,13 +93,13 @@ export function RedactionEditor({
       </View>
       <ButtonRow>
         <Button
-          variant="secondary"
+          variant="link"
           icon={Plus}
           label={t("redaction.add")}
           onPress={() => editState((state) => addDefaultRedaction(state, image))}
         />
         <Button
-          variant="secondary"
+          variant="link"
           icon={Trash}
           label={t("redaction.remove")}
           isDisabled={selection === null}

@@ -10,7 +10,7 @@ import { assertFileSize, ImportError } from "../domain/import-error";
 import { inspectFile, type FileFormat, type RangeReader } from "../domain/inspect-file";
 import { WORKING_QUALITY, type PendingImage } from "../domain/pending-image";
 
-export interface LoadContext extends Pick<AppServices, "fileStore" | "imageEditor"> {
+interface LoadContext extends Pick<AppServices, "fileStore" | "imageEditor"> {
   /** Receives the working copy. */
   outputDirectory: string;
   /** Resolves once the user has been told that decoding will take a while. */

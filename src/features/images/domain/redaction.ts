@@ -1,7 +1,12 @@
 import type { Point } from "../../../core/geometry/point";
 import { getBoundingRect, type Rect } from "../../../core/geometry/rect";
 import { overlayColors } from "../../../theme/tokens";
-import { createCenteredRect, getRectCenter, moveRectInside } from "../../canvas/domain/rect-queries";
+import {
+  createCenteredRect,
+  getRectCenter,
+  listRectCorners,
+  moveRectInside,
+} from "../../canvas/domain/rect-queries";
 import { getImageRect, type Handle, type ImageSize } from "../../canvas/domain/scene";
 import type { Shape } from "../../canvas/domain/shape";
 
@@ -17,15 +22,6 @@ export interface RedactionState {
 }
 
 const DEFAULT_HEIGHT_FRACTION = 0.08;
-
-function listCorners({ x, y, width, height }: Rect): Point[] {
-  return [
-    { x, y },
-    { x: x + width, y },
-    { x: x + width, y: y + height },
-    { x, y: y + height },
-  ];
-}
 
 /** Rounds outward, so that no pixel is partly hidden. Returns null when `rect` covers none of the image. */
 export function clipRedaction(rect: Rect, { widthPx, heightPx }: ImageSize): Rect | null {
@@ -60,7 +56,7 @@ export function removeSelectedRedaction({ redactions, selection }: RedactionStat
 }
 
 function dragRect(rect: Rect, cornerIndex: number | null, position: Point, image: ImageSize): Rect {
-  const oppositeCorner = cornerIndex === null ? undefined : listCorners(rect)[(cornerIndex + 2) % 4];
+  const oppositeCorner = cornerIndex === null ? undefined : listRectCorners(rect)[(cornerIndex + 2) % 4];
   if (oppositeCorner) return clipRedaction(getBoundingRect([oppositeCorner, position]), image) ?? rect;
   const { x, y } = moveRectInside(createCenteredRect(position, rect), getImageRect(image));
   return { ...rect, x: Math.round(x), y: Math.round(y) };
@@ -89,7 +85,7 @@ export function buildRedactionHandles({
   selection,
 }: RedactionState): (Handle & { target: RedactionTarget })[] {
   return redactions.flatMap((rect, redactionIndex) => {
-    const corners = redactionIndex === selection?.redactionIndex ? listCorners(rect) : [];
+    const corners = redactionIndex === selection?.redactionIndex ? listRectCorners(rect) : [];
     return [
       { target: { redactionIndex, cornerIndex: null }, position: getRectCenter(rect), dragRect: rect },
       ...corners.map((position, cornerIndex) => ({ target: { redactionIndex, cornerIndex }, position })),
@@ -101,7 +97,7 @@ export function buildRedactionHandles({
 export function buildRedactionOutline(rect: Rect): Shape {
   return {
     kind: "polygon",
-    points: listCorners(rect),
+    points: listRectCorners(rect),
     color: overlayColors.femur,
     isDashed: true,
     fillOpacity: 0.12,

@@ -16,7 +16,7 @@ import { isCompressed } from "./transfer-syntaxes";
 /** Hermes needs several seconds for a JPEG 2000 image of this size. */
 const SLOW_SAMPLE_COUNT = 250_000;
 
-export interface ConvertedDicom {
+interface ConvertedDicom {
   /** The first frame. Encoding a JPEG or a PNG in JavaScript takes seconds on a phone. */
   bmp: Uint8Array;
   /** The size to which `bmp` must be stretched. `scale` holds at this size. */

@@ -10,6 +10,10 @@ const caseRecord = buildCase();
 const storedRedaction = { x: 100, y: 100, width: 400, height: 200 };
 const image = buildImage(caseRecord, { redactions: [storedRedaction] });
 
+/** The editor shows the image with this margin on every side. */
+const VIEW_MARGIN_PX = 120;
+const getViewportPoint = (x, y) => ({ x: x + VIEW_MARGIN_PX, y: y + VIEW_MARGIN_PX });
+
 async function openDetails() {
   const { storage } = await renderApp({
     cases: [caseRecord],
@@ -25,7 +29,10 @@ async function openDetails() {
 async function openRedaction() {
   const storage = await openDetails();
   await pressButtons(/^Hide area/);
-  await layOutCanvas(image);
+  await layOutCanvas({
+    widthPx: image.widthPx + 2 * VIEW_MARGIN_PX,
+    heightPx: image.heightPx + 2 * VIEW_MARGIN_PX,
+  });
   return storage;
 }
 
@@ -67,7 +74,7 @@ test("a picture that cannot be decoded is marked as missing", async () => {
 describe("Hide area", () => {
   test("a drag adds a hidden area", async () => {
     const storage = await openRedaction();
-    await dragOnCanvas({ x: 800, y: 900 }, { x: 600, y: 800 });
+    await dragOnCanvas(getViewportPoint(800, 900), getViewportPoint(600, 800));
     await expectSavedFields(storage, {
       redactions: [storedRedaction, { x: 600, y: 800, width: 200, height: 100 }],
     });
@@ -75,20 +82,20 @@ describe("Hide area", () => {
 
   test("a drag inside a hidden area moves it", async () => {
     const storage = await openRedaction();
-    await dragOnCanvas({ x: 150, y: 150 }, { x: 200, y: 250 });
+    await dragOnCanvas(getViewportPoint(150, 150), getViewportPoint(200, 250));
     await expectSavedFields(storage, { redactions: [{ ...storedRedaction, x: 150, y: 200 }] });
   });
 
   test("the selected area can be resized", async () => {
     const storage = await openRedaction();
-    await tapCanvas({ x: 300, y: 200 });
-    await dragOnCanvas({ x: 500, y: 300 }, { x: 600, y: 350 });
+    await tapCanvas(getViewportPoint(300, 200));
+    await dragOnCanvas(getViewportPoint(500, 300), getViewportPoint(600, 350));
     await expectSavedFields(storage, { redactions: [{ ...storedRedaction, width: 500, height: 250 }] });
   });
 
   test("the selected area can be deleted", async () => {
     const storage = await openRedaction();
-    await tapCanvas({ x: 300, y: 200 });
+    await tapCanvas(getViewportPoint(300, 200));
     await pressButtons("Delete area");
     await expectSavedFields(storage, { redactions: [] });
   });

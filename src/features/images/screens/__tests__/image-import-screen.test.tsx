@@ -8,8 +8,9 @@ import { listCaseImages } from "../../data/image-repository";
 
 async function openImport(caseOverrides = {}) {
   const caseRecord = buildCase(caseOverrides);
+  const png = await createMarkerImage().png().toBuffer();
   const app = await renderApp({ cases: [caseRecord] });
-  const pickedFile = createPickedFile(app.services.fileStore, await createMarkerImage().png().toBuffer());
+  const pickedFile = createPickedFile(app.services.fileStore, png);
   const pickImages = jest.spyOn(app.services.imagePicker, "pickImages").mockResolvedValue([pickedFile]);
   await pressButtons(/^Right knee HTO/);
   await pressButtons("Add image");
@@ -121,6 +122,20 @@ test.each(["Add more images", "Hide area"])(
     expect(screen.queryByText("Discard your changes?")).toBeNull();
   },
 );
+
+test("removing an image with a caption asks first", async () => {
+  await openReview();
+  fireEvent.changeText(screen.getByLabelText("Caption"), "Standing");
+  await pressButtons("Remove", "Cancel");
+  expect(screen.getByDisplayValue("Standing")).toBeOnTheScreen();
+});
+
+test("an unreadable file is named with its cause", async () => {
+  const { services, pickImages } = await openImport();
+  pickImages.mockResolvedValue([createPickedFile(services.fileStore, Buffer.from("%PDF"), "Letter.pdf")]);
+  await pressButtons("Files");
+  expect(await screen.findByText(/^Letter.pdf: This is a PDF/)).toBeOnTheScreen();
+});
 
 test("discarding the review leaves no file", async () => {
   const { storage } = await openReview();
