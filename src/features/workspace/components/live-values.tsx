@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
-import { spacing } from "../../../theme/tokens";
+import { useWindowDimensions } from "react-native";
+import { useWindowLayout } from "../../../hooks/use-window-layout";
 import { DerivedFindings } from "../../measurement/components/derived-findings";
 import { ValueRows } from "../../measurement/components/value-rows";
 import { ValueTiles } from "../../measurement/components/value-tiles";
@@ -21,8 +21,8 @@ interface LiveResults {
 }
 
 const SHORT_ROW_TILE_COUNT = 3;
-/** In a narrower window a fourth tile would wrap to a row of its own. */
-const FULL_ROW_MIN_WIDTH = 360;
+/** In a narrower panel a fourth tile wraps as a drag widens a number, which resizes the canvas. */
+const FULL_ROW_MIN_WIDTH = 384;
 
 /** Merges the short lists of a guided pass into rows. A row holds each value key once. */
 function mergeTileRows(valueLists: readonly ValueList[]): ValueList[] {
@@ -62,40 +62,27 @@ function useLiveResults(): LiveResults {
 }
 
 /** The leading values of the active measurements and their warnings. They follow a drag. */
-export function LiveSummary(): ReactElement | null {
+export function LiveSummary(): ReactElement {
   const { valueLists, findings } = useLiveResults();
   const { width, fontScale } = useWindowDimensions();
-  const isNarrow = width / fontScale < FULL_ROW_MIN_WIDTH;
-  if (valueLists.length === 0) return null;
+  const isNarrow = useWindowLayout().hasSidePanel || width / fontScale < FULL_ROW_MIN_WIDTH;
   return (
     <>
-      <View style={styles.tiles}>
-        {mergeTileRows(valueLists).map(({ id, values }) => (
-          <View key={id} style={values.length > 2 ? styles.fullRow : styles.partialRow}>
-            <ValueTiles values={isNarrow ? values.slice(0, SHORT_ROW_TILE_COUNT) : values} />
-          </View>
-        ))}
-      </View>
+      {mergeTileRows(valueLists).map(({ id, values }) => (
+        <ValueTiles key={id} values={isNarrow ? values.slice(0, SHORT_ROW_TILE_COUNT) : values} />
+      ))}
       <DerivedFindings findings={findings.filter(({ isWarning }) => isWarning)} />
     </>
   );
 }
 
 /** Every value of the active measurements on its gauge, and the findings derived from them. They follow a drag. */
-export function LiveDetails(): ReactElement {
+export function LiveDetails({ hasRows }: { hasRows: boolean }): ReactElement {
   const { valueLists, findings } = useLiveResults();
   return (
     <>
-      {valueLists.map(({ id, values }) => (
-        <ValueRows key={id} values={values} />
-      ))}
+      {hasRows && valueLists.map(({ id, values }) => <ValueRows key={id} values={values} />)}
       <DerivedFindings findings={findings.filter(({ isWarning }) => !isWarning)} />
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  tiles: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
-  fullRow: { width: "100%" },
-  partialRow: { flexGrow: 1, maxWidth: "100%" },
-});

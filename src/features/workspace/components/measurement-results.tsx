@@ -1,5 +1,7 @@
 import type { ReactElement } from "react";
+import { View } from "react-native";
 import { AppText } from "../../../components/app-text";
+import { joinDetails } from "../../../core/i18n/join-details";
 import type { Measurement } from "../../measurement/domain/measurement";
 import { describeTool } from "../../measurement/domain/measurement-text";
 import { getTool } from "../../measurement/domain/tool-registry";
@@ -29,18 +31,27 @@ export function ResultsSummary({ measurements }: ResultsProps): ReactElement {
   );
 }
 
+function ToolDefinitionText({ tool }: Pick<Measurement, "tool">): ReactElement {
+  const { name, view, definition } = describeTool(tool, useStoredValueContext());
+  return (
+    <View>
+      <AppText variant="captionStrong">{joinDetails([name, view])}</AppText>
+      <AppText variant="caption" color="textSecondary">
+        {definition}
+      </AppText>
+    </View>
+  );
+}
+
 export function ResultsDetails({ measurements }: ResultsProps): ReactElement {
-  const context = useStoredValueContext();
   const [measurement] = measurements;
+  // The tile of a single value already has its gauge.
+  const hasRows = measurements.flatMap(({ tool }) => getTool(tool).values).length > 1;
   return (
     <>
-      <LiveDetails />
+      <LiveDetails hasRows={hasRows} />
       {hasLength(measurements) && !hasLeadingLength(measurements) && <ScaleNote />}
-      {measurement && measurements.length === 1 && (
-        <AppText variant="caption" color="textSecondary">
-          {describeTool(measurement.tool, context).definition}
-        </AppText>
-      )}
+      {measurement && measurements.length === 1 && <ToolDefinitionText tool={measurement.tool} />}
     </>
   );
 }

@@ -4,17 +4,24 @@ import type { CaseImage } from "../../images/domain/case-image";
 import { describeCalibrationStatus } from "../../images/domain/describe-calibration";
 import { formatValues, type ValueContext } from "../../measurement/domain/format-value";
 import type { Measurement } from "../../measurement/domain/measurement";
-import { getMeasurementTitle } from "../../measurement/domain/measurement-text";
+import { formatLevels } from "../../measurement/domain/measurement-text";
 import { findGuidedPass, type Drafts } from "./draft-edits";
 
 /** Returns the name of the tool or guided pass, or null for an empty list. */
-export function getActiveTitle(measurements: Drafts, i18n: I18n): string | null {
+export function getActiveTitle(
+  measurements: Drafts,
+  i18n: I18n,
+  nameForm: "name" | "short" = "name",
+): string | null {
   const [measurement] = measurements;
   if (measurement === undefined) return null;
   const passKey = measurements.length > 1 && findGuidedPass(measurements);
   return passKey
     ? i18n.t(`tools:passes.${passKey}.name`)
-    : getMeasurementTitle({ ...measurement, side: null }, i18n);
+    : joinDetails([
+        i18n.t(`tools:values.${measurement.tool}.${nameForm}`),
+        formatLevels(measurement.options),
+      ]);
 }
 
 /** Returns "Right · Pre-op · Calibrated". */

@@ -1,5 +1,6 @@
 import { useMemo, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { useWindowLayout } from "../../../hooks/use-window-layout";
 import type { ScreenProps } from "../../../navigation/routes";
 import { useAnnotationEditor } from "../../annotation/hooks/use-annotation-editor";
 import { CanvasScreen } from "../../canvas/components/canvas-screen";
@@ -26,6 +27,7 @@ import { useImageRecords, useWorkspaceActions, useWorkspaceState } from "../hook
 /** Subscribes to committed snapshots only. A drag renders `MeasurementCanvas` and the live values alone. */
 function Workspace(screenProps: ScreenProps<"Workspace">): ReactElement {
   const { i18n } = useTranslation();
+  const { hasSidePanel } = useWindowLayout();
   const { image, caseRecord, measurements } = useImageRecords();
   const snapshot = useWorkspaceState((state) => state.history.committed);
   const { editSnapshot, setSelection } = useWorkspaceActions();
@@ -85,7 +87,7 @@ function Workspace(screenProps: ScreenProps<"Workspace">): ReactElement {
   return (
     <>
       <CanvasScreen
-        title={getActiveTitle(activeMeasurements, i18n) ?? caseRecord.label}
+        title={getActiveTitle(activeMeasurements, i18n, hasSidePanel ? "name" : "short") ?? caseRecord.label}
         subtitle={getActiveSubtitle(activeMeasurements, image, i18n)}
         history={history}
         headerActions={<ImageMenu />}
