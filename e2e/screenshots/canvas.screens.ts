@@ -55,7 +55,7 @@ test("annotations", async ({ app, page }) => {
   const { canvas } = workspace;
   const selectOption = (name: string) => page.getByRole("radio", { name, exact: true }).tap();
   await workspace.openGroup("annotate");
-  await canvas.pinchAt(KNEE, 3);
+  await canvas.pinchAt(KNEE, 2.4);
   await canvas.dragPoint({ x: 850, y: 2000 }, { x: 700, y: 2230 });
   await selectOption("Circle");
   await selectOption("Pink");

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Touchable } from "../../../components/touchable";
 import { createStylesHook } from "../../../theme/surface";
-import { radii, sizes } from "../../../theme/tokens";
+import { radii, sizes, spacing } from "../../../theme/tokens";
 import { ANNOTATION_COLORS, ANNOTATION_WIDTHS, type AnnotationStyle } from "../domain/annotation-style";
 
 interface AnnotationStylePickerProps {
@@ -54,9 +54,10 @@ export function AnnotationStylePicker({
 }
 
 const useStyles = createStylesHook((palette) => ({
-  picker: { flexDirection: "row", flexWrap: "wrap", justifyContent: "space-between" },
-  group: { flexDirection: "row" },
+  picker: { flexDirection: "row", flexWrap: "wrap", rowGap: spacing.xs },
+  group: { flexGrow: 1, flexDirection: "row" },
   option: {
+    flexGrow: 1,
     width: sizes.touchTarget,
     height: sizes.touchTarget,
     alignItems: "center",

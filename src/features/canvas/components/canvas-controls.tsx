@@ -156,8 +156,8 @@ const styles = StyleSheet.create({
   hint: {
     position: "absolute",
     bottom: CORNER_MARGIN,
-    alignSelf: "center",
-    maxWidth: "90%",
+    left: CORNER_MARGIN,
+    maxWidth: "76%",
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
     pointerEvents: "none",
