@@ -52,8 +52,6 @@ test("deleting says what goes with the image", async () => {
   await openDetails();
   await pressButtons("Delete image");
   expect(await screen.findByText(/1 measurement$/)).toBeOnTheScreen();
-  // An open dialog is module state, and would outlive this test.
-  await pressButtons("Cancel");
 });
 
 test("deleting removes the measurements and the files", async () => {
