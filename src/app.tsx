@@ -8,6 +8,7 @@ import { PreferencesProvider } from "./core/preferences/preferences-provider";
 import type { AppServices } from "./core/services/app-services";
 import { ServicesContext, useServices } from "./core/services/services-context";
 import { StorageContext } from "./core/storage/storage-context";
+import { RestartContext } from "./features/recovery/hooks/restart-context";
 import { RecoveryScreen } from "./features/recovery/screens/recovery-screen";
 import { AppNavigator } from "./navigation/app-navigator";
 import { startApp, type StartupResult } from "./start-app";
@@ -39,11 +40,9 @@ export function App({ services }: { services: AppServices }): ReactElement {
       <ServicesContext value={services}>
         {startup && (
           <I18nextProvider i18n={startup.i18n}>
-            {startup.ok ? (
-              <StartedApp startup={startup} />
-            ) : (
-              <RecoveryScreen error={startup.error} onRetry={() => setStartup(null)} />
-            )}
+            <RestartContext value={() => setStartup(null)}>
+              {startup.ok ? <StartedApp startup={startup} /> : <RecoveryScreen error={startup.error} />}
+            </RestartContext>
             <ToastOutlet />
           </I18nextProvider>
         )}

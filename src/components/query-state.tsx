@@ -4,6 +4,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { CorruptDatabaseError, RecordNotFoundError } from "../core/errors";
 import { Button } from "./button";
+import { DamagedDataState } from "./damaged-data-state";
 import { LoadingState } from "./loading-state";
 import { MessageState } from "./message-state";
 import { Screen } from "./screen";
@@ -15,18 +16,9 @@ interface QueryStateProps {
 
 /** The loading or error state of a query that has no data. */
 export function QueryState({ query }: QueryStateProps): ReactElement {
-  const { t } = useTranslation(["common", "recovery"]);
+  const { t } = useTranslation();
   if (query.error === null) return <LoadingState />;
-  if (query.error instanceof CorruptDatabaseError) {
-    return (
-      <MessageState
-        icon={CircleAlert}
-        tone="danger"
-        title={t("recovery:damagedRecord.title")}
-        message={t("recovery:damagedRecord.message")}
-      />
-    );
-  }
+  if (query.error instanceof CorruptDatabaseError) return <DamagedDataState />;
   if (query.error instanceof RecordNotFoundError) {
     return (
       <MessageState

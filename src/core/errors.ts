@@ -54,6 +54,12 @@ export class StorageUnavailableError extends Error {
   }
 }
 
+/** A rejection handler for a read or write that the caller can do without. Rethrows any other error. */
+export function ignoreCorruption(error: unknown): null {
+  if (error instanceof CorruptDatabaseError) return null;
+  throw error;
+}
+
 export function getErrorMessage(error: unknown): string {
   return error instanceof Error ? error.message : String(error);
 }

@@ -1,4 +1,5 @@
-import { useEffect, useRef } from "react";
+import { Mutex } from "async-mutex";
+import { useEffect, useRef, useState } from "react";
 import { AppState } from "react-native";
 import { deleteDraft, upsertDraft, type DraftScope } from "../core/drafts/draft-repository";
 import { useStorage } from "../core/storage/storage-context";
@@ -6,8 +7,13 @@ import { useStorage } from "../core/storage/storage-context";
 const AUTOSAVE_DELAY_MS = 300;
 
 interface DraftAutosave {
-  /** Deletes the draft and ends autosaving. Call when the screen closes after a save or a discard. */
+  /** Deletes the draft and ends autosaving. */
   discardDraft: () => Promise<void>;
+  /**
+   * Suspends autosaving during `saveWork`, and ends it when `saveWork` resolves. The transaction of `saveWork`
+   * must delete the draft, so that a restart cannot offer work that is already saved.
+   */
+  commitDraft: <Result>(saveWork: () => Promise<Result>) => Promise<Result>;
 }
 
 /**
@@ -17,18 +23,20 @@ interface DraftAutosave {
 export function useDraftAutosave({ id, caseId, imageId }: DraftScope, content: object | null): DraftAutosave {
   const { database } = useStorage();
   const isDiscardedRef = useRef(false);
+  const [saveMutex] = useState(() => new Mutex());
 
   useEffect(() => {
-    function writeDraft(): void {
+    async function writeDraft(): Promise<void> {
+      if (saveMutex.isLocked()) await saveMutex.waitForUnlock();
       if (isDiscardedRef.current) return;
       const write =
         content === null
           ? deleteDraft(database, id)
           : upsertDraft(database, { id, caseId, imageId }, content);
-      write.catch(() => undefined);
+      await write.catch(() => undefined);
     }
     // Without delay: the screen may close next, and would leave the outdated draft behind.
-    if (content === null) return writeDraft();
+    if (content === null) return void writeDraft();
 
     const timeoutId = setTimeout(writeDraft, AUTOSAVE_DELAY_MS);
     // Timers stop in the background.
@@ -37,12 +45,20 @@ export function useDraftAutosave({ id, caseId, imageId }: DraftScope, content: o
       clearTimeout(timeoutId);
       subscription.remove();
     };
-  }, [database, id, caseId, imageId, content]);
+  }, [database, saveMutex, id, caseId, imageId, content]);
 
   async function discardDraft(): Promise<void> {
     isDiscardedRef.current = true;
     await deleteDraft(database, id).catch(() => undefined);
   }
 
-  return { discardDraft };
+  function commitDraft<Result>(saveWork: () => Promise<Result>): Promise<Result> {
+    return saveMutex.runExclusive(async () => {
+      const result = await saveWork();
+      isDiscardedRef.current = true;
+      return result;
+    });
+  }
+
+  return { discardDraft, commitDraft };
 }

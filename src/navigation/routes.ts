@@ -24,6 +24,7 @@ export type RouteParams = {
   Export: { caseId: string; imageId?: string; planId?: string };
   CaseImport: undefined;
   Backup: undefined;
+  LibraryRecovery: undefined;
   Settings: undefined;
   About: undefined;
   Licenses: undefined;

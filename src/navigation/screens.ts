@@ -98,6 +98,11 @@ export const SCREENS: { [Name in RouteName]: ScreenDefinition<Name> } = {
     path: "settings/backup",
     component: lazy(() => import("../features/archive/screens/backup-screen")),
   },
+  LibraryRecovery: {
+    surface: "light",
+    path: "recovery",
+    component: lazy(() => import("../features/recovery/screens/library-recovery-screen")),
+  },
   Settings: {
     surface: "light",
     path: "settings",

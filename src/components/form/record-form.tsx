@@ -32,6 +32,7 @@ interface RecordFormProps<Values, Result> {
   draftScope: DraftScope;
   /** Returns a message for each invalid field. */
   validateValues: (values: Values) => FormErrors<Values>;
+  /** Its transaction also deletes the draft, as does that of `deleteRecord`. */
   saveValues: (values: Values) => Promise<Result>;
   /** Leaves the screen; by default it goes back. */
   onSaved?: (result: Result) => void;
@@ -90,12 +91,11 @@ function FormScreen<Values extends object, Result>({
 
   const { values } = form.getState();
   const hasUnsavedWork = hasChangedField(values, savedValues);
-  const { discardDraft } = useDraftAutosave(draftScope, hasUnsavedWork ? values : null);
+  const { discardDraft, commitDraft } = useDraftAutosave(draftScope, hasUnsavedWork ? values : null);
   const { allowExit } = useExitGuard(hasUnsavedWork, discardDraft);
 
-  async function prepareExit(): Promise<void> {
+  function prepareExit(): void {
     setIsClosing(true);
-    await discardDraft();
     allowExit();
   }
 
@@ -111,8 +111,8 @@ function FormScreen<Values extends object, Result>({
     await form.submit();
     const state = form.getState();
     if (state.invalid) return revealFirstError();
-    const result = await saveValues(state.values);
-    await prepareExit();
+    const result = await commitDraft(() => saveValues(state.values));
+    prepareExit();
     if (onSaved) onSaved(result);
     else navigation.goBack();
   });
@@ -121,8 +121,8 @@ function FormScreen<Values extends object, Result>({
     if (deletion === undefined) return;
     const { deleteRecord, ...question } = deletion;
     if (!(await requestConfirmation({ ...question, isDestructive: true }))) return;
-    await deleteRecord();
-    await prepareExit();
+    await commitDraft(deleteRecord);
+    prepareExit();
     navigation.goBack();
   });
 

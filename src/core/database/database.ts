@@ -12,12 +12,14 @@ export interface Database extends SqlConnection {
   subscribeToCommits(listener: () => void): () => void;
 }
 
+const CORRUPTION_PATTERN =
+  /file is not a database|disk image is malformed|malformed database schema|unsupported file format/;
+
 /** nitro-sqlite errors carry no result code, so they are identified by SQLite's message. */
 function classifyError(error: unknown): unknown {
   const message = getErrorMessage(error);
   if (message.includes("database or disk is full")) return new StorageFullError(error);
-  const isCorrupt = /file is not a database|disk image is malformed|malformed database schema/.test(message);
-  return isCorrupt ? new CorruptDatabaseError(message) : error;
+  return CORRUPTION_PATTERN.test(message) ? new CorruptDatabaseError(message) : error;
 }
 
 /** Serializes access to `connection` and adds transactions to it. */

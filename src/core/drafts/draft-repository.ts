@@ -1,22 +1,33 @@
 import type * as z from "zod";
 import type { SqlExecutor } from "../database/sql";
+import { ignoreCorruption } from "../errors";
 
-/** Identifies unsaved work. The draft is deleted with the case or image that it names. */
+/** Identifies unsaved work. The draft is deleted with its case, its image and the record that it edits. */
 export interface DraftScope {
   id: string;
   caseId: string | null;
   imageId: string | null;
 }
 
-/** Returns null when there is no draft, or when its content does not match `schema`. */
+function parseContent(content: string): unknown {
+  try {
+    return JSON.parse(content);
+  } catch {
+    return undefined;
+  }
+}
+
+/** Returns null when there is no draft, or when its content is damaged or does not match `schema`. */
 export async function findDraft<Content>(
   executor: SqlExecutor,
   draftId: string,
   schema: z.ZodType<Content>,
 ): Promise<Content | null> {
-  const [row] = await executor.executeSql("SELECT content FROM drafts WHERE id = ?", [draftId]);
-  if (row === undefined) return null;
-  return schema.safeParse(JSON.parse(String(row.content))).data ?? null;
+  const rows = await executor
+    .executeSql("SELECT content FROM drafts WHERE id = ?", [draftId])
+    .catch(ignoreCorruption);
+  if (!rows?.[0]) return null;
+  return schema.safeParse(parseContent(String(rows[0].content))).data ?? null;
 }
 
 export async function upsertDraft(executor: SqlExecutor, scope: DraftScope, content: unknown): Promise<void> {

@@ -1,4 +1,4 @@
-import { createDatabase, type Database } from "../database/database";
+import { createDatabase } from "../database/database";
 import { getSchemaVersion, migrateDatabase } from "../database/migrate-database";
 import { MissingDatabaseError } from "../errors";
 import type { CoreServices } from "../services/core-services";
@@ -10,6 +10,7 @@ import {
 } from "../services/file-store";
 import type { AppStorage } from "./app-storage";
 import { discardFiles } from "./file-transaction";
+import { deleteUnreferencedFiles } from "./unreferenced-files";
 
 type StorageServices = Pick<CoreServices, "database" | "fileStore" | "clock">;
 
@@ -17,19 +18,6 @@ type StorageServices = Pick<CoreServices, "database" | "fileStore" | "clock">;
 async function assertNoImageFiles(fileStore: FileStore): Promise<void> {
   const imagePaths = await fileStore.listFiles(IMAGE_DIRECTORY);
   if (imagePaths.length > 0) throw new MissingDatabaseError(imagePaths.length);
-}
-
-async function deleteUnreferencedFiles(database: Database, fileStore: FileStore): Promise<void> {
-  const storedPaths = await fileStore.listFiles(IMAGE_DIRECTORY);
-  const rows = await database.executeSql(
-    `SELECT value AS path FROM json_each(?)
-     WHERE value NOT IN (SELECT filePath FROM images) AND value NOT IN (SELECT thumbPath FROM images)`,
-    [JSON.stringify(storedPaths)],
-  );
-  await discardFiles(
-    fileStore,
-    rows.map((row) => String(row.path)),
-  );
 }
 
 /** Opens and migrates the database, then removes the files that an earlier run left behind. */
@@ -45,6 +33,8 @@ export async function openStorage({
     if ((await getSchemaVersion(database)) === 0) await assertNoImageFiles(fileStore);
     await database.executeSql("PRAGMA secure_delete = ON");
     await migrateDatabase(database);
+    // SQLite reads the schema on first use, and no table can be read when it is damaged.
+    await database.executeSql("SELECT 1 FROM cases LIMIT 0");
   } catch (error) {
     await database.closeConnection();
     throw error;

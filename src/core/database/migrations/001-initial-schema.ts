@@ -133,4 +133,10 @@ export const initialSchema: readonly string[] = [
     imageId TEXT REFERENCES images (id) ON DELETE CASCADE,
     content TEXT NOT NULL
   ) STRICT`,
+  // A draft names the record that it edits in its id or its content. A trigger also follows cascading deletes.
+  ...["measurements", "plans", "followUps"].map(
+    (tableName) => `CREATE TRIGGER ${tableName}DraftDeletion AFTER DELETE ON ${tableName} BEGIN
+      DELETE FROM drafts WHERE instr(id, old.id) OR instr(content, old.id);
+    END`,
+  ),
 ];

@@ -11,6 +11,10 @@ export function ImportResultBanners({
   const { t } = useTranslation("archive");
   const importedCount = outcomes.filter(({ status }) => status === "imported").length;
   const presentCount = outcomes.filter(({ status }) => status === "alreadyPresent").length;
+  const imageCount = outcomes.reduce(
+    (sum, outcome) => sum + (outcome.status === "imagesRestored" ? outcome.imageCount : 0),
+    0,
+  );
   const reasons = outcomes.flatMap((outcome) => (outcome.status === "refused" ? [outcome.reason] : []));
 
   return (
@@ -27,6 +31,9 @@ export function ImportResultBanners({
         );
       })}
       {importedCount > 0 && <Banner tone="success" message={t("import.added", { count: importedCount })} />}
+      {imageCount > 0 && (
+        <Banner tone="success" message={t("import.imagesRestored", { count: imageCount })} />
+      )}
       {presentCount > 0 && (
         <Banner tone="primary" message={t("import.alreadyPresent", { count: presentCount })} />
       )}

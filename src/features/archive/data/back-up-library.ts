@@ -1,5 +1,6 @@
 import { strToU8 } from "fflate";
-import { CorruptDatabaseError } from "../../../core/errors";
+import type { SqlExecutor } from "../../../core/database/sql";
+import { ignoreCorruption } from "../../../core/errors";
 import { convertToCalendarDate } from "../../../core/i18n/calendar-date";
 import { updatePreferences } from "../../../core/preferences/preferences-repository";
 import type { AppServices } from "../../../core/services/app-services";
@@ -34,15 +35,21 @@ interface StagedCase {
   missingImageCount: number;
 }
 
+/** Reads the table or, when one of its pages is damaged, the index of its primary key. */
+async function listCaseIds(executor: SqlExecutor): Promise<string[]> {
+  const rows =
+    (await executor.executeSql("SELECT id FROM cases NOT INDEXED").catch(ignoreCorruption)) ??
+    (await executor.executeSql("SELECT id FROM cases ORDER BY id"));
+  return rows.map((row) => String(row.id));
+}
+
 /** Returns null for a case whose rows are damaged, so that the other cases are still saved. */
 async function stageReadableCase(
   { database, fileStore }: AppStorage,
   caseId: string,
   directory: string,
 ): Promise<StagedCase | null> {
-  const contents = await loadCaseContents(database, caseId).catch((error) =>
-    error instanceof CorruptDatabaseError ? null : Promise.reject(error),
-  );
+  const contents = await loadCaseContents(database, caseId).catch(ignoreCorruption);
   if (contents === null) return null;
 
   const missingImageIds = new Set<string>();
@@ -69,7 +76,7 @@ export async function backUpLibrary(
 ): Promise<BackupSummary | null> {
   const { database, fileStore, clock } = storage;
   const createdAt = clock.getCurrentTime();
-  const pendingCaseIds = (await database.executeSql("SELECT id FROM cases")).map((row) => String(row.id));
+  const pendingCaseIds = await listCaseIds(database);
   const totalCaseCount = pendingCaseIds.length;
   const summary: BackupSummary = { caseCount: 0, fileCount: 0, unreadableCaseCount: 0, missingImageCount: 0 };
 
@@ -117,6 +124,6 @@ export async function backUpLibrary(
     summary.fileCount += 1;
   }
 
-  await updatePreferences(database, { lastBackupAt: createdAt.toISOString() });
+  await updatePreferences(database, { lastBackupAt: createdAt.toISOString() }).catch(ignoreCorruption);
   return summary;
 }

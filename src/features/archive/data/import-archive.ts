@@ -1,16 +1,19 @@
 import type { SqlExecutor } from "../../../core/database/sql";
+import { StorageFullError } from "../../../core/errors";
 import type { AppServices } from "../../../core/services/app-services";
 import { createUniquePath, TEMPORARY_DIRECTORY } from "../../../core/services/file-store";
 import type { AppStorage } from "../../../core/storage/app-storage";
 import { discardFiles } from "../../../core/storage/file-transaction";
-import { ArchiveError, type ArchiveRefusal } from "../domain/archive-error";
-import { indexArchive } from "../domain/archive-index";
+import { ArchiveError, rethrowAsRefusal, type ArchiveRefusal } from "../domain/archive-error";
+import { indexArchive, type DocumentLocation } from "../domain/archive-index";
 import { parseCaseDocument } from "../domain/parse-case-document";
-import { importCase } from "./import-case";
+import { importCase, type CaseSource } from "./import-case";
+import { restoreMissingImages } from "./restore-missing-images";
 
 export type CaseOutcome =
   | { status: "imported"; caseId: string }
   | { status: "alreadyPresent" }
+  | { status: "imagesRestored"; imageCount: number }
   | { status: "refused"; reason: ArchiveRefusal };
 
 interface ImportListener {
@@ -23,8 +26,20 @@ async function hasCase(executor: SqlExecutor, caseId: string): Promise<boolean> 
   return (await executor.executeSql("SELECT id FROM cases WHERE id = ?", [caseId])).length > 0;
 }
 
+async function storeCase(
+  storage: AppStorage,
+  imageEditor: AppServices["imageEditor"],
+  source: CaseSource,
+): Promise<CaseOutcome> {
+  if (source.isBackup && (await hasCase(storage.database, source.caseDocument.case.id))) {
+    const imageCount = await restoreMissingImages(storage, imageEditor, source);
+    return imageCount === 0 ? { status: "alreadyPresent" } : { status: "imagesRestored", imageCount };
+  }
+  return { status: "imported", caseId: await importCase(storage, imageEditor, source) };
+}
+
 /**
- * Imports a case ZIP as a new case, or restores the cases of a backup that the library lacks.
+ * Imports a case ZIP as a new case, or restores the cases and image files of a backup that the library lacks.
  * Rejects with `ArchiveError` when the whole archive is refused. A refused case does not stop the others.
  */
 export async function importArchive(
@@ -33,10 +48,10 @@ export async function importArchive(
   archivePath: string,
   { onProgress, onCaseOutcome }: ImportListener,
 ): Promise<void> {
-  const { database, fileStore } = storage;
+  const { fileStore } = storage;
   const reader = await archiver
     .openArchive(archivePath)
-    .catch(() => Promise.reject(new ArchiveError("notAnArchive")));
+    .catch((error) => rethrowAsRefusal(error, "notAnArchive"));
   const { isBackup, caseDocuments, entriesByName } = indexArchive(
     reader.entries,
     await fileStore.getFreeBytes(),
@@ -44,18 +59,35 @@ export async function importArchive(
   const documentDirectory = createUniquePath(TEMPORARY_DIRECTORY);
   const getDocumentPath = (index: number): string => `${documentDirectory}/${index}.json`;
 
-  async function importDocument(directory: string, index: number): Promise<CaseOutcome> {
+  /** Resolves with whether every document is intact. One call is much faster on a phone than one per case. */
+  function extractAllDocuments(): Promise<boolean> {
+    const paths = new Map(caseDocuments.map(({ entry }, index) => [entry.name, getDocumentPath(index)]));
+    return reader.extractEntries(paths).then(
+      () => true,
+      (error) => (error instanceof StorageFullError ? Promise.reject(error) : false),
+    );
+  }
+
+  async function importDocument(
+    { directory, entry }: DocumentLocation,
+    index: number,
+    isExtracted: boolean,
+  ): Promise<CaseOutcome> {
+    const documentPath = getDocumentPath(index);
     try {
-      const caseDocument = parseCaseDocument(await fileStore.readFile(getDocumentPath(index)));
-      if (isBackup && (await hasCase(database, caseDocument.case.id))) return { status: "alreadyPresent" };
-      const caseId = await importCase(storage, imageEditor, {
-        caseDocument,
+      if (!isExtracted) {
+        await fileStore.deletePath(documentPath);
+        await reader
+          .extractEntries(new Map([[entry.name, documentPath]]))
+          .catch((error) => rethrowAsRefusal(error, "invalidCase"));
+      }
+      return await storeCase(storage, imageEditor, {
+        caseDocument: parseCaseDocument(await fileStore.readFile(documentPath)),
         reader,
         findEntry: (file) => entriesByName.get(directory + file),
-        keepsCaseId: isBackup,
+        isBackup,
         reportProgress: (fraction) => onProgress((index + fraction) / caseDocuments.length),
       });
-      return { status: "imported", caseId };
     } catch (error) {
       if (error instanceof ArchiveError) return { status: "refused", reason: error.reason };
       throw error;
@@ -63,12 +95,10 @@ export async function importArchive(
   }
 
   try {
-    await reader.extractEntries(
-      new Map(caseDocuments.map(({ entry }, index) => [entry.name, getDocumentPath(index)])),
-    );
-    for (const [index, { directory }] of caseDocuments.entries()) {
+    const isExtracted = await extractAllDocuments();
+    for (const [index, location] of caseDocuments.entries()) {
       onProgress(index / caseDocuments.length);
-      onCaseOutcome(await importDocument(directory, index));
+      onCaseOutcome(await importDocument(location, index, isExtracted));
     }
   } finally {
     await discardFiles(fileStore, [documentDirectory]);

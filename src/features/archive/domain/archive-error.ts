@@ -1,3 +1,5 @@
+import { StorageFullError } from "../../../core/errors";
+
 export type ArchiveRefusal =
   | "notAnArchive"
   | "noCase"
@@ -21,4 +23,9 @@ export class ArchiveError extends Error {
     super(`Archive refused: reason=${reason} ${detail}`.trim());
     this.name = "ArchiveError";
   }
+}
+
+/** ZIP and image libraries report damaged content with errors of their own. Full storage is not damage. */
+export function rethrowAsRefusal(error: unknown, reason: ArchiveRefusal): never {
+  throw error instanceof StorageFullError ? error : new ArchiveError(reason);
 }

@@ -9,11 +9,16 @@ export const MAX_DOCUMENT_BYTE_COUNT = 50e6;
 /** Marks an archive as a backup of the library. */
 export const BACKUP_MANIFEST_NAME = "backup.json";
 
+export interface DocumentLocation {
+  /** Empty, or ends with "/". */
+  directory: string;
+  entry: ArchiveEntry;
+}
+
 /** Where the cases of an archive are. Names use "/" and include any wrapping directory. */
 export interface ArchiveIndex {
   isBackup: boolean;
-  /** `directory` is empty or ends with "/". */
-  caseDocuments: { directory: string; entry: ArchiveEntry }[];
+  caseDocuments: DocumentLocation[];
   entriesByName: ReadonlyMap<string, ArchiveEntry>;
 }
 

@@ -1,4 +1,5 @@
 import { recomputeImagePlans } from "../../osteotomy/data/plan-commands";
+import { deleteDraft } from "../../../core/drafts/draft-repository";
 import type { AppStorage } from "../../../core/storage/app-storage";
 import { markCaseUpdated } from "../../cases/data/case-repository";
 import { getImage, upsertImage } from "../../images/data/image-repository";
@@ -15,6 +16,7 @@ export function updateImageGeometry(
   { database, clock }: AppStorage,
   imageId: string,
   change: GeometryChange,
+  obsoleteDraftId?: string,
 ): Promise<void> {
   return database.runTransaction(async (transaction) => {
     const previousImage = await getImage(transaction, imageId);
@@ -25,6 +27,7 @@ export function updateImageGeometry(
       await upsertMeasurement(transaction, { ...recomputeMeasurement(measurement, image), referenceValues });
     }
     await recomputeImagePlans(transaction, imageId);
+    if (obsoleteDraftId !== undefined) await deleteDraft(transaction, obsoleteDraftId);
     await markCaseUpdated(transaction, image.caseId, clock.getCurrentTime());
   });
 }

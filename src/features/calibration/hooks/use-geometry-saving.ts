@@ -20,11 +20,10 @@ export function useGeometrySaving(
 ): GeometrySaving {
   const storage = useStorage();
   const navigation = useAppNavigation();
-  const { discardDraft } = useDraftAutosave(draftScope, unsavedDraft);
+  const { discardDraft, commitDraft } = useDraftAutosave(draftScope, unsavedDraft);
   const { allowExit } = useExitGuard(unsavedDraft !== null, discardDraft);
   const { runCommand, isRunning } = useCommand(async (change: GeometryChange, message: string) => {
-    await updateImageGeometry(storage, image.id, change);
-    await discardDraft();
+    await commitDraft(() => updateImageGeometry(storage, image.id, change, draftScope.id));
     showToast({ tone: "success", message });
     allowExit();
     navigation.goBack();

@@ -40,6 +40,7 @@ export function updateCase(
   return database.runTransaction(async (transaction) => {
     const updatedAt = clock.getCurrentTime().toISOString();
     await upsertCase(transaction, { ...(await getCase(transaction, caseId)), ...changes, updatedAt });
+    if ("label" in changes) await deleteDraft(transaction, getCaseDraftScope(caseId).id);
   });
 }
 

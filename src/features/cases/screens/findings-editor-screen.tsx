@@ -9,7 +9,7 @@ import { useDatabaseQuery } from "../../../core/storage/database-query";
 import { useStorage } from "../../../core/storage/storage-context";
 import type { ScreenProps } from "../../../navigation/routes";
 import { getCase } from "../data/case-repository";
-import { deleteFindings, saveFindings } from "../data/findings-commands";
+import { deleteFindings, getFindingsDraftScope, saveFindings } from "../data/findings-commands";
 import { findFindings } from "../data/findings-repository";
 import {
   buildFindingsFormValues,
@@ -22,7 +22,7 @@ export default function FindingsEditorScreen({ route }: ScreenProps<"FindingsEdi
   const { caseId } = route.params;
   const { t } = useTranslation(["common", "cases"]);
   const storage = useStorage();
-  const draftScope = { id: `findings:${caseId}`, caseId, imageId: null };
+  const draftScope = getFindingsDraftScope(caseId);
   const query = useDatabaseQuery(["findingsEditor", caseId], async (database) => ({
     caseRecord: await getCase(database, caseId),
     findings: await findFindings(database, caseId),

@@ -26,7 +26,7 @@ export function ReferenceValuesForm({ source }: { source: ReferenceEditorSource 
     title: t("reference.clearing.title"),
     message: t("reference.clearing.message"),
     confirmLabel: t("reference.clearing.confirm"),
-    deleteRecord: () => saveReferenceValues(storage, measurement.id, null),
+    deleteRecord: () => saveReferenceValues(storage, measurement.id, null, draftScope.id),
   };
   return (
     <RecordForm
@@ -38,7 +38,7 @@ export function ReferenceValuesForm({ source }: { source: ReferenceEditorSource 
       draftScope={draftScope}
       validateValues={(values) => validateReferenceForm(fields, values, context)}
       saveValues={(values) =>
-        saveReferenceValues(storage, measurement.id, parseReferenceForm(fields, values))
+        saveReferenceValues(storage, measurement.id, parseReferenceForm(fields, values), draftScope.id)
       }
       deletion={measurement.referenceValues === null ? undefined : deletion}
     >

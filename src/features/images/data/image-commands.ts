@@ -1,3 +1,4 @@
+import { deleteDraft } from "../../../core/drafts/draft-repository";
 import type { AppStorage } from "../../../core/storage/app-storage";
 import { discardFiles } from "../../../core/storage/file-transaction";
 import { markCaseUpdated } from "../../cases/data/case-repository";
@@ -11,10 +12,12 @@ export function updateImage(
   { database, clock }: AppStorage,
   imageId: string,
   changes: ImageChanges,
+  obsoleteDraftId?: string,
 ): Promise<void> {
   return database.runTransaction(async (transaction) => {
     const image = await getImage(transaction, imageId);
     await upsertImage(transaction, { ...image, ...changes });
+    if (obsoleteDraftId !== undefined) await deleteDraft(transaction, obsoleteDraftId);
     await markCaseUpdated(transaction, image.caseId, clock.getCurrentTime());
   });
 }

@@ -47,7 +47,7 @@ export default function ImageDetailsScreen({ route }: ScreenProps<"ImageDetails"
       draftValues={draftValues}
       draftScope={draftScope}
       validateValues={(values) => validateImageDetails(values, t)}
-      saveValues={(values) => updateImage(storage, imageId, parseImageDetails(values))}
+      saveValues={(values) => updateImage(storage, imageId, parseImageDetails(values), draftScope.id)}
       deletion={{
         ...describeImageDeletion(dependentCounts, t),
         deleteRecord: () => deleteImage(storage, imageId),

@@ -42,13 +42,14 @@ function StoredImageRedaction({
 
   const { redactions } = getCommittedState(history);
   const hasUnsavedWork = JSON.stringify(redactions) !== JSON.stringify(image.redactions);
-  const { discardDraft } = useDraftAutosave(getDraftScope(image.id), hasUnsavedWork ? redactions : null);
+  const draftScope = getDraftScope(image.id);
+  const { discardDraft, commitDraft } = useDraftAutosave(draftScope, hasUnsavedWork ? redactions : null);
   const { allowExit } = useExitGuard(hasUnsavedWork, discardDraft);
 
   const saveCommand = useCommand(async () => {
-    if (hasUnsavedWork) await updateImage(storage, image.id, { redactions });
+    if (hasUnsavedWork)
+      await commitDraft(() => updateImage(storage, image.id, { redactions }, draftScope.id));
     setIsSaved(true);
-    await discardDraft();
     allowExit();
     navigation.goBack();
   });

@@ -27,7 +27,7 @@ export function SavePlanButton({ source }: { source: PlannerSource }): ReactElem
   const canSave = usePlannerState(
     ({ history, invalidFieldCount }) => invalidFieldCount === 0 && solveDraft(history.present)?.ok === true,
   );
-  const { discardDraft } = useDraftAutosave(
+  const { discardDraft, commitDraft } = useDraftAutosave(
     { id: draftId, caseId, imageId: image.id },
     isUnsaved ? committedDraft : null,
   );
@@ -38,13 +38,8 @@ export function SavePlanButton({ source }: { source: PlannerSource }): ReactElem
     const parameters = getDraftParameters(draft);
     if (parameters === null) return;
     const options = { segmentWidthRatio: draft.segmentWidthRatio };
-    await savePlan(storage, plan?.id ?? null, {
-      ...parameters,
-      caseId,
-      sourceMeasurementId: measurement.id,
-      options,
-    });
-    await discardDraft();
+    const content = { ...parameters, caseId, sourceMeasurementId: measurement.id, options };
+    await commitDraft(() => savePlan(storage, plan?.id ?? null, content, draftId));
     allowExit();
     showToast({ tone: "success", message: t("saved") });
     navigation.popTo("CaseDetail", { caseId });

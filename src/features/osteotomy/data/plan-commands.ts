@@ -33,7 +33,12 @@ export async function recomputeImagePlans(transaction: SqlExecutor, imageId: str
 }
 
 /** Replaces the plan with `planId`, or creates a plan when it is null. */
-export function savePlan(storage: AppStorage, planId: string | null, content: PlanContent): Promise<void> {
+export function savePlan(
+  storage: AppStorage,
+  planId: string | null,
+  content: PlanContent,
+  obsoleteDraftId?: string,
+): Promise<void> {
   const currentTime = storage.clock.getCurrentTime();
   return storage.database.runTransaction(async (transaction) => {
     const { id, createdAt } =
@@ -41,6 +46,7 @@ export function savePlan(storage: AppStorage, planId: string | null, content: Pl
         ? { id: await createUuid(transaction), createdAt: currentTime.toISOString() }
         : await getPlan(transaction, planId);
     await writePlan(transaction, { ...content, id, createdAt });
+    if (obsoleteDraftId !== undefined) await deleteDraft(transaction, obsoleteDraftId);
     await markCaseUpdated(transaction, content.caseId, currentTime);
   });
 }

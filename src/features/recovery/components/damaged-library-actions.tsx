@@ -6,10 +6,17 @@ import { showToast } from "../../../components/toast";
 import { useServices } from "../../../core/services/services-context";
 import { useCommand } from "../../../hooks/use-command";
 import { eraseLibrary, saveImageFiles } from "../data/recovery-commands";
+import { useRestartApp } from "../hooks/restart-context";
 
-export function DamagedLibraryActions({ onErased }: { onErased: () => void }): ReactElement {
+interface DamagedLibraryActionsProps {
+  /** Runs once the user has confirmed the erasure. It must close the database, if that is open. */
+  prepareErasure?: () => Promise<void>;
+}
+
+export function DamagedLibraryActions({ prepareErasure }: DamagedLibraryActionsProps): ReactElement {
   const { t } = useTranslation("recovery");
   const services = useServices();
+  const restartApp = useRestartApp();
 
   const saveCommand = useCommand(async () => {
     const result = await saveImageFiles(services);
@@ -24,8 +31,8 @@ export function DamagedLibraryActions({ onErased }: { onErased: () => void }): R
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    await eraseLibrary(services);
-    onErased();
+    await prepareErasure?.();
+    await eraseLibrary(services).finally(restartApp);
   });
 
   return (

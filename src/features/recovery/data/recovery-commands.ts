@@ -14,7 +14,10 @@ export async function saveImageFiles({
 }
 
 /** Deletes the database first: after an interruption, the remaining images lead back to the recovery screen. */
-export async function eraseLibrary({ database, fileStore }: AppServices): Promise<void> {
+export async function eraseLibrary({
+  database,
+  fileStore,
+}: Pick<AppServices, "database" | "fileStore">): Promise<void> {
   await database.deleteDatabaseFile();
   await fileStore.deletePath(IMAGE_DIRECTORY);
 }

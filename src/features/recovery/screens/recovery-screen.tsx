@@ -14,6 +14,7 @@ import { Screen } from "../../../components/screen";
 import type { Tone } from "../../../components/tone";
 import { DamagedLibraryActions } from "../components/damaged-library-actions";
 import { classifyStartupError, type StartupFailure } from "../domain/startup-failure";
+import { useRestartApp } from "../hooks/restart-context";
 
 const FAILURE_STYLES: Record<StartupFailure, { icon: IconComponent; tone: Tone }> = {
   damaged: { icon: DatabaseZap, tone: "danger" },
@@ -24,14 +25,10 @@ const FAILURE_STYLES: Record<StartupFailure, { icon: IconComponent; tone: Tone }
   unknown: { icon: DatabaseZap, tone: "danger" },
 };
 
-interface RecoveryScreenProps {
-  error: unknown;
-  onRetry: () => void;
-}
-
 /** Shown in place of the app when its storage cannot be opened. */
-export function RecoveryScreen({ error, onRetry }: RecoveryScreenProps): ReactElement {
+export function RecoveryScreen({ error }: { error: unknown }): ReactElement {
   const { t } = useTranslation(["recovery", "common"]);
+  const restartApp = useRestartApp();
   const failure = classifyStartupError(error);
   return (
     <Screen header={<SafeAreaView edges={["top"]} />}>
@@ -41,8 +38,8 @@ export function RecoveryScreen({ error, onRetry }: RecoveryScreenProps): ReactEl
         title={t(`failures.${failure}.title`)}
         message={t(`failures.${failure}.message`)}
       >
-        <Button label={t("common:actions.retry")} onPress={onRetry} />
-        {failure === "damaged" && <DamagedLibraryActions onErased={onRetry} />}
+        <Button label={t("common:actions.retry")} onPress={restartApp} />
+        {failure === "damaged" && <DamagedLibraryActions />}
       </MessageState>
       <DialogOutlet />
     </Screen>
