@@ -1,4 +1,5 @@
 import { toByteArray } from "base64-js";
+import { getI18n } from "react-i18next";
 import type { SqlConnection, SqlExecutor } from "../src/core/database/sql";
 import type { AppServices } from "../src/core/services/app-services";
 import { runFileTransaction } from "../src/core/storage/file-transaction";
@@ -17,6 +18,8 @@ export interface Seed {
 export interface DevControls extends SqlExecutor {
   switches: Switches;
   services: AppServices;
+  /** Takes effect on the current screen, unless the user has chosen a language. */
+  setDeviceLanguage(tag: string): void;
 }
 
 declare global {
@@ -44,6 +47,7 @@ export async function storeSeed(services: AppServices, { records, files }: Seed)
 
 export function createDevControls(baseServices: AppServices, switches: Switches): DevControls {
   let connection: SqlConnection;
+  let languageTags = baseServices.locale.getLanguageTags();
 
   async function openConnection(): Promise<SqlConnection> {
     connection = await baseServices.database.openConnection();
@@ -53,9 +57,17 @@ export function createDevControls(baseServices: AppServices, switches: Switches)
   return {
     switches,
     services: applySwitches(
-      { ...baseServices, database: { ...baseServices.database, openConnection } },
+      {
+        ...baseServices,
+        database: { ...baseServices.database, openConnection },
+        locale: { getLanguageTags: () => languageTags },
+      },
       switches,
     ),
     executeSql: (sql, parameters) => connection.executeSql(sql, parameters),
+    setDeviceLanguage(tag) {
+      languageTags = [tag];
+      getI18n().emit("languageChanged");
+    },
   };
 }

@@ -5,6 +5,7 @@ export default defineConfig({
   ...baseConfig,
   testDir: ".",
   testMatch: "*.screens.ts",
+  timeout: 600_000,
   projects: [
     { name: "phone", use: { viewport: { width: 390, height: 844 }, deviceScaleFactor: 2 } },
     { name: "small-phone", use: { viewport: { width: 320, height: 568 } } },

@@ -1,6 +1,7 @@
 // Hermes has no Intl.PluralRules, which i18next requires.
 import "intl-pluralrules";
 import { createInstance, type i18n as I18n, type ResourceLanguage } from "i18next";
+import { initReactI18next } from "react-i18next";
 import type { Language } from "./languages";
 import type english from "./locales/en";
 
@@ -27,7 +28,7 @@ export async function activateLanguage(i18n: I18n, language: Language): Promise<
 }
 
 export async function createI18n(language: Language): Promise<I18n> {
-  const i18n = createInstance();
+  const i18n = createInstance().use(initReactI18next);
   // React Native renders strings as text, and the report escapes them where it builds HTML.
   await i18n.init({
     resources: {},
