@@ -7,6 +7,7 @@ export function createExportStandIns(fileStore: FileStore): ExportServices {
   return {
     viewCapture: {
       getPixelRatio: () => 3,
+      resolveImageUri: async (path) => `file:///${path}`,
       captureView: (_view, { path, size }) =>
         fileStore.writeFile(path, strToU8(`${size.width}x${size.height}`)),
       async inspectImage(path) {

@@ -28,6 +28,8 @@ export interface ImageInspection extends Size {
 export interface ViewCapture {
   /** Returns the number of captured pixels per layout point. */
   getPixelRatio(): number;
+  /** Replaces the core service of this name inside a view that is mounted only to be captured. */
+  resolveImageUri(path: string): Promise<string>;
   /** `view` must measure `target.size` divided by the pixel ratio. */
   captureView(view: View, target: CaptureTarget): Promise<void>;
   /** Decodes the image at the store path `path`. A capture can succeed and still be wrong. */

@@ -51,6 +51,6 @@ export function FormatPicker({ value, onChange, hasImages, isDisabled }: FormatP
 
 const styles = StyleSheet.create({
   picker: { gap: spacing.sm },
-  row: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
-  tile: { flexGrow: 1, minWidth: "30%" },
+  row: { flexDirection: "row", gap: spacing.sm },
+  tile: { flex: 1 },
 });

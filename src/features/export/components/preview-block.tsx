@@ -28,7 +28,7 @@ function PreviewFields({ fields }: BlockOfKind<"fields">): ReactElement {
 
 function PreviewTable({ columns, rows }: BlockOfKind<"table">): ReactElement {
   const styles = useStyles();
-  const cellStyles = columns.map(({ widthPct }) => [styles.cell, { flex: widthPct }]);
+  const cellStyles = columns.map(({ widthPct }) => [styles.cell, { width: `${widthPct}%` as const }]);
   return (
     <View>
       <View style={[styles.tableRow, styles.filled]}>

@@ -1,9 +1,10 @@
+import { QueryClient, QueryClientProvider, useQueryClient } from "@tanstack/react-query";
 import { useImperativeHandle, useRef, useState, type ReactElement, type Ref } from "react";
 import { StyleSheet, View } from "react-native";
 import { throwIfAborted } from "../../../core/abort";
 import type { Size } from "../../../core/geometry/rect";
 import type { CaptureTarget } from "../../../core/services/export-services";
-import { useServices } from "../../../core/services/services-context";
+import { ServicesContext, useServices } from "../../../core/services/services-context";
 
 /** The size is in points. The element fills it, and reports when its images have loaded. */
 export interface CapturedElementProps extends Size {
@@ -38,6 +39,18 @@ async function waitUntilDrawn(isLoaded: () => boolean, signal: AbortSignal): Pro
     await waitForFrame();
   }
   for (let frameCount = 0; frameCount < DRAW_FRAME_COUNT; frameCount += 1) await waitForFrame();
+}
+
+/** Makes `children` resolve images through the capture service, apart from the screen's cached URIs. */
+function CaptureProviders({ children }: { children: ReactElement }): ReactElement {
+  const services = useServices();
+  const defaultOptions = useQueryClient().getDefaultOptions();
+  const [queryClient] = useState(() => new QueryClient({ defaultOptions }));
+  return (
+    <ServicesContext value={{ ...services, resolveImageUri: services.viewCapture.resolveImageUri }}>
+      <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>
+    </ServicesContext>
+  );
 }
 
 /** Renders nothing between captures, so that only one picture is in memory at a time. */
@@ -89,7 +102,7 @@ export function OffscreenCapture({ ref }: { ref: Ref<OffscreenCaptureHandle> }):
   return (
     content && (
       <View aria-hidden style={styles.offscreen}>
-        {content}
+        <CaptureProviders>{content}</CaptureProviders>
       </View>
     )
   );

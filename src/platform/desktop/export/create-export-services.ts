@@ -1,5 +1,6 @@
 import type { ExportServices } from "../../../core/services/export-services";
 import { downloadFile } from "./download-file";
+import { createPlaceholderUri } from "./placeholder-uri";
 
 /** The capture and PDF libraries load on first use. */
 export function createExportServices(): ExportServices {
@@ -7,6 +8,7 @@ export function createExportServices(): ExportServices {
     viewCapture: {
       // A capture is drawn from the DOM, not from the screen, so the display's density does not matter.
       getPixelRatio: () => 1,
+      resolveImageUri: async (path) => createPlaceholderUri(path),
       captureView: async (view, target) => (await import("./view-capture")).captureView(view, target),
       inspectImage: async (path) => (await import("./view-capture")).inspectImage(path),
     },

@@ -1,3 +1,5 @@
+import { getStoreFile } from "../core/desktop-file-store";
+import { getPlaceholderPath } from "./placeholder-uri";
 import { applyTextStyle, getLineRect, getLineText, splitIntoLines } from "./text-lines";
 
 interface Painter {
@@ -83,7 +85,7 @@ async function loadPictures(root: HTMLElement): Promise<Map<Element, CanvasImage
     // react-native-web shows an `Image` as a background.
     const url = /^url\("(.+)"\)$/.exec(element.style.backgroundImage)?.[1];
     if (url === undefined) continue;
-    const bitmap = bitmaps.get(url) ?? (await createImageBitmap(await (await fetch(url)).blob()));
+    const bitmap = bitmaps.get(url) ?? (await createImageBitmap(await getStoreFile(getPlaceholderPath(url))));
     bitmaps.set(url, bitmap);
     pictures.set(element, bitmap);
   }

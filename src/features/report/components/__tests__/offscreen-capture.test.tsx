@@ -1,3 +1,4 @@
+import { QueryClient, QueryClientProvider } from "@tanstack/react-query";
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { createRef } from "react";
 import { View } from "react-native";
@@ -34,7 +35,9 @@ function startCapture() {
   const abortController = new AbortController();
   render(
     <ServicesContext value={{ viewCapture: { getPixelRatio: () => 3, captureView } }}>
-      <OffscreenCapture ref={ref} />
+      <QueryClientProvider client={new QueryClient()}>
+        <OffscreenCapture ref={ref} />
+      </QueryClientProvider>
     </ServicesContext>,
   );
   act(() => {
