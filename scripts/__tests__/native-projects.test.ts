@@ -12,10 +12,21 @@ test("the Android release removes the INTERNET permission", () => {
   );
 });
 
-test("Android declares only the storage permission that the cropper needs", () => {
+test("Android declares only the storage permissions that the cropper needs", () => {
   expect(mainManifest.match(/android\.permission\.\w+/g)).toEqual([
     "android.permission.WRITE_EXTERNAL_STORAGE",
+    "android.permission.READ_EXTERNAL_STORAGE",
   ]);
+});
+
+test.each(["WRITE_EXTERNAL_STORAGE", "READ_EXTERNAL_STORAGE"])("%s ends with Android 10", (permission) => {
+  expect(mainManifest).toMatch(new RegExp(`${permission}"\\s+android:maxSdkVersion="29"`));
+});
+
+test("the oldest supported Android has the blend modes of the contrast control", () => {
+  const [, minSdkVersion] = readText("android/build.gradle").match(/minSdkVersion = (\d+)/);
+
+  expect(Number(minSdkVersion)).toBeGreaterThanOrEqual(29);
 });
 
 test("Android backup is off", () => {

@@ -6,6 +6,11 @@
       android:name="android.permission.WRITE_EXTERNAL_STORAGE"
       android:maxSdkVersion="29"
       tools:node="replace" />
+    <!-- Implied by the permission above, and otherwise merged without its limit. -->
+    <uses-permission
+      android:name="android.permission.READ_EXTERNAL_STORAGE"
+      android:maxSdkVersion="29"
+      tools:node="replace" />
 
     <application
       android:name=".MainApplication"
@@ -23,7 +28,7 @@
       <meta-data android:name="android.webkit.WebView.MetricsOptOut" android:value="true" />
       <activity
         android:name=".MainActivity"
-        android:configChanges="keyboard|keyboardHidden|orientation|screenLayout|screenSize|smallestScreenSize|uiMode"
+        android:configChanges="keyboard|keyboardHidden|navigation|orientation|screenLayout|screenSize|smallestScreenSize|uiMode"
         android:launchMode="singleTask"
         android:theme="@style/LaunchTheme"
         android:windowSoftInputMode="adjustResize"
