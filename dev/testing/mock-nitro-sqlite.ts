@@ -8,14 +8,26 @@ interface MockConnection {
   close(): void;
 }
 
+const openDatabases = new Map<string, Database>();
+
+function closeConnection(name: string): void {
+  const database = openDatabases.get(name);
+  if (!database) throw new Error(`Database ${name} is not open.`);
+  database.close();
+  openDatabases.delete(name);
+}
+
 /** `location` is relative to the document directory. Only the first statement of `sql` runs. */
 function openConnection({ name, location }: { name: string; location: string }): MockConnection {
+  if (openDatabases.has(name)) throw new Error(`Database ${name} is already open.`);
   const database = new Database(`${DocumentDirectoryPath}/${location}/${name}`);
+  openDatabases.set(name, database);
   database.exec("PRAGMA foreign_keys = OFF");
   return {
     executeAsync: async (sql, parameters) => ({ rows: { _array: database.all(sql, parameters) } }),
-    close: () => database.close(),
+    close: () => closeConnection(name),
   };
 }
 
+export const NitroSQLite = { native: { close: closeConnection } };
 export { openConnection as open };

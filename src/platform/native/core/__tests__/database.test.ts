@@ -1,5 +1,6 @@
 import { readFileSync, writeFileSync } from "node:fs";
 import * as fileSystem from "@dr.pogodin/react-native-fs";
+import { open } from "react-native-nitro-sqlite";
 import { buildCase, buildImage } from "../../../../../dev/seed/record-builders";
 import { createMemoryDatabase } from "../../../../../dev/stand-ins/core/memory-database";
 import { createMemoryFileStore } from "../../../../../dev/stand-ins/core/memory-file-store";
@@ -8,7 +9,7 @@ import { openStorage } from "../../../../core/storage/open-storage";
 import { getCase, upsertCase } from "../../../../features/cases/data/case-repository";
 import { upsertImage } from "../../../../features/images/data/image-repository";
 import { nativeDatabase } from "../native-database";
-import { DATA_DIRECTORY } from "../sandbox-paths";
+import { DATA_DIRECTORY, DATA_DIRECTORY_NAME } from "../sandbox-paths";
 
 jest.mock("@dr.pogodin/react-native-fs", () =>
   jest.requireActual("../../../../../dev/testing/mock-native-file-system"),
@@ -57,6 +58,14 @@ describe.each([
     expect(await getCase(database, caseRecord.id)).toEqual(caseRecord);
   });
 
+  test("opens again without having been closed, as when Android re-creates the activity", async () => {
+    await upsertCase(database, caseRecord);
+
+    database = await openDatabase(databaseService);
+
+    expect(await getCase(database, caseRecord.id)).toEqual(caseRecord);
+  });
+
   test("enforces foreign keys on a later connection", async () => {
     await reopenDatabase();
 
@@ -81,6 +90,15 @@ describe("native adapter", () => {
     await (await openDatabase(nativeDatabase)).closeConnection();
 
     expect(mkdir).toHaveBeenCalledWith(DATA_DIRECTORY, { NSURLIsExcludedFromBackupKey: true });
+  });
+
+  test("replaces the connection of an earlier JavaScript runtime", async () => {
+    open({ name: "library.sqlite", location: DATA_DIRECTORY_NAME });
+
+    const database = await openDatabase(nativeDatabase);
+
+    expect(await database.executeSql("SELECT id FROM cases")).toEqual([]);
+    await database.closeConnection();
   });
 
   test("leaves no text of a deleted case in the file", async () => {
