@@ -7,6 +7,11 @@ export const DATA_DIRECTORY = `${DocumentDirectoryPath}/${DATA_DIRECTORY_NAME}`;
 // Android shares files from the internal cache only.
 const CACHE_DIRECTORY = `${CachesDirectoryPath}/osteaxis`;
 
+/** Starts the name of each copy that the Android image picker writes to the cache. */
+export const PICKER_COPY_PREFIX = "rn_image_picker_lib_temp_";
+/** Starts the name of each file that the PDF library writes to the temporary directory. */
+export const PDF_OUTPUT_PREFIX = "osteaxis-pdf-";
+
 export function getAbsolutePath(storePath: string): string {
   const rootDirectory = storePath.startsWith(IMAGE_DIRECTORY) ? DATA_DIRECTORY : CACHE_DIRECTORY;
   return `${rootDirectory}/${storePath}`;

@@ -4,9 +4,9 @@ import { generatePDF } from "react-native-html-to-pdf";
 import { PDF_PAGE } from "../../../core/services/export-services";
 import { applyTimeout } from "../../../core/timeout";
 import { createStoreFile, nativeFileStore } from "../core/native-file-store";
+import { PDF_OUTPUT_PREFIX } from "../core/sandbox-paths";
 import { embedImages } from "./embed-images";
 
-const FILE_NAME_PREFIX = "osteaxis-pdf-";
 // iOS never settles when its web view fails. Android has its own timeout of 30 seconds.
 const CONVERSION_TIMEOUT_MS = 60_000;
 
@@ -18,7 +18,7 @@ let conversionCount = 0;
 async function deleteLibraryOutput(): Promise<void> {
   const entries = await readDir(TemporaryDirectoryPath);
   await Promise.allSettled(
-    entries.filter((entry) => entry.name.startsWith(FILE_NAME_PREFIX)).map((entry) => unlink(entry.path)),
+    entries.filter((entry) => entry.name.startsWith(PDF_OUTPUT_PREFIX)).map((entry) => unlink(entry.path)),
   );
 }
 
@@ -27,7 +27,7 @@ async function convertHtml(html: string, destinationPath: string): Promise<void>
   await createStoreFile(destinationPath, async (absolutePath) => {
     const conversion = generatePDF({
       html: await embedImages(html, nativeFileStore),
-      fileName: `${FILE_NAME_PREFIX}${Date.now()}-${conversionCount}`,
+      fileName: `${PDF_OUTPUT_PREFIX}${Date.now()}-${conversionCount}`,
       width: PDF_PAGE.width,
       height: PDF_PAGE.height,
       padding: PDF_PAGE.margin,

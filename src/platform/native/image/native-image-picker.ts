@@ -7,10 +7,9 @@ import {
   type Permission,
   type PickedFile,
 } from "../../../core/services/image-services";
+import { PICKER_COPY_PREFIX } from "../core/sandbox-paths";
 import { convertUriToPath, discardLibraryPath, moveIntoStore } from "./library-files";
 import { pickDocuments } from "./native-document-picker";
-
-const ANDROID_COPY_PREFIX = "rn_image_picker_lib_temp_";
 
 // With `includeExtra` or `saveToPhotos` the system pickers would need the photo library permission.
 const PICKER_OPTIONS = {
@@ -25,7 +24,7 @@ const UNLIMITED_SELECTION = 0;
 async function deleteUnreportedCopies(reportedUris: readonly string[]): Promise<void> {
   const copies = (await readDir(CachesDirectoryPath)).filter(
     ({ name }) =>
-      name.startsWith(ANDROID_COPY_PREFIX) && !reportedUris.some((uri) => uri.endsWith(`/${name}`)),
+      name.startsWith(PICKER_COPY_PREFIX) && !reportedUris.some((uri) => uri.endsWith(`/${name}`)),
   );
   await Promise.all(copies.map((copy) => discardLibraryPath(copy.path)));
 }
