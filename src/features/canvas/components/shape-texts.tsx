@@ -8,7 +8,7 @@ import type { TextShape } from "../domain/shape";
 import type { Projection } from "../domain/shape-paths";
 import { getTextRect, LINE_HEIGHT_RATIO } from "../domain/text-metrics";
 import { convertRectToScreen } from "../domain/view-transform";
-import { getRectStyle, transformStyles } from "./transform-styles";
+import { getRectStyle, getScaleSteps, transformStyles } from "./transform-styles";
 
 interface ValueLabelProps extends Rect {
   text: string;
@@ -60,7 +60,7 @@ export function UserText({
     width: screenRect.width / scale + 2 * fontSize,
     height: screenRect.height / scale,
   });
-  const transform = [{ translateX: x }, { translateY: y }, { scale }];
+  const transform = [{ translateX: x }, { translateY: y }, ...getScaleSteps(scale)];
   return (
     <View style={[transformStyles.positioned, styles.textFrame, { width, transform }]}>
       <View style={[styles.textBackground, { paddingHorizontal: fontSize / 4, borderRadius: fontSize / 4 }]}>
@@ -78,6 +78,8 @@ export function UserText({
 const styles = StyleSheet.create({
   label: {
     justifyContent: "center",
+    // In an iOS capture, the background of a bordered view that does not clip covers its children.
+    overflow: "hidden",
     backgroundColor: overlayColors.labelBackground,
     borderColor: palettes.dark.border,
   },

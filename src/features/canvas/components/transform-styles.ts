@@ -3,7 +3,12 @@ import type { Rect } from "../../../core/geometry/rect";
 import type { Rotation } from "../domain/scene";
 import type { ViewTransform } from "../domain/view-transform";
 
-type TransformStep = { translateX: number } | { translateY: number } | { scale: number } | { rotate: string };
+type TransformStep =
+  | { translateX: number }
+  | { translateY: number }
+  | { scaleX: number }
+  | { scaleY: number }
+  | { rotate: string };
 
 /**
  * Returns the layout length of one image pixel. iOS decodes an image at its layout size and never
@@ -13,14 +18,20 @@ export function getPixelLength(): number {
   return 1 / PixelRatio.get();
 }
 
+/** `scale` also scales the z axis, and an iOS capture supports only two-dimensional transforms. */
+export function getScaleSteps(factor: number): TransformStep[] {
+  "worklet";
+  return [{ scaleX: factor }, { scaleY: factor }];
+}
+
 /** Maps the image's layout to the viewport. */
 export function getViewSteps({ scale, x, y }: ViewTransform, pixelLength: number): TransformStep[] {
   "worklet";
-  return [{ translateX: x }, { translateY: y }, { scale: scale / pixelLength }];
+  return [{ translateX: x }, { translateY: y }, ...getScaleSteps(scale / pixelLength)];
 }
 
 export function getInverseViewSteps({ scale, x, y }: ViewTransform, pixelLength: number): TransformStep[] {
-  return [{ scale: pixelLength / scale }, { translateX: -x }, { translateY: -y }];
+  return [...getScaleSteps(pixelLength / scale), { translateX: -x }, { translateY: -y }];
 }
 
 /** A fixed-point number, because the native parsers do not all accept an exponent. */

@@ -1,5 +1,5 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
-import { Image } from "react-native";
+import { Image, StyleSheet, View } from "react-native";
 import { renderInScreen } from "../../../../../dev/testing/render-in-screen";
 import { listRectCorners } from "../../domain/rect-queries";
 import type { Scene } from "../../domain/scene";
@@ -35,4 +35,22 @@ test("a mask covers whole pixels of the image and of its rotated copy", async ()
   await renderScene();
   const maskRects = screen.UNSAFE_getAllByProps({ color: "#000000" }).map(({ props }) => props.rect);
   expect(maskRects).toEqual(Array(2).fill({ x: 100, y: 3000, width: 201, height: 51 }));
+});
+
+describe("for an iOS capture", () => {
+  test("no transform scales the z axis", async () => {
+    await renderScene();
+    const steps = screen
+      .UNSAFE_getAllByType(View)
+      .flatMap(({ props }) => StyleSheet.flatten(props.style)?.transform ?? []);
+    expect(new Set(steps.flatMap(Object.keys))).toEqual(
+      new Set(["translateX", "translateY", "scaleX", "scaleY", "rotate"]),
+    );
+  });
+
+  test("a label clips, so that its background is drawn behind its text", async () => {
+    const label = { kind: "label", anchor: { x: 700, y: 2000 }, text: "87.0°", color: "#FFFFFF" } as const;
+    await renderInScreen(<ImageScene {...SCENE} shapes={[label]} width={700} height={2048} />);
+    expect(await screen.findByTestId("canvas-label")).toHaveStyle({ overflow: "hidden" });
+  });
 });
