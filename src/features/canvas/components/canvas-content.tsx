@@ -1,6 +1,7 @@
 import { useCallback, useMemo, useState, type ReactElement } from "react";
 import { useServices } from "../../../core/services/services-context";
 import type { Size } from "../../../core/geometry/rect";
+import { useAndroidBack } from "../../../hooks/use-android-back";
 import { overlayColors } from "../../../theme/tokens";
 import type { Corner, CornerSizes } from "../domain/corner-layout";
 import type { Handle, Scene, ShapeGroup } from "../domain/scene";
@@ -52,6 +53,7 @@ export function CanvasContent(props: CanvasContentProps & LoadedProps): ReactEle
   const displaySettings = useDisplaySettings(image.filePath);
   const [mark, setMark] = useState<ActiveMark | null>(null);
   const [openControl, setOpenControl] = useState<OpenControl>(null);
+  useAndroidBack(openControl === "display", () => setOpenControl(null));
   const [cornerSizes, setCornerSizes] = useState<CornerSizes>({});
   const recordCornerSize = useCallback((corner: Corner, size: Size) => {
     setCornerSizes((sizes) => ({ ...sizes, [corner]: size }));

@@ -6,6 +6,7 @@ import { PanResponder, ScrollView, StyleSheet, useWindowDimensions, View } from 
 import { AppText } from "../../../components/app-text";
 import { Icon } from "../../../components/icon";
 import { Touchable } from "../../../components/touchable";
+import { useAndroidBack } from "../../../hooks/use-android-back";
 import { palettes, sizes, spacing } from "../../../theme/tokens";
 import { useFocusedInputScroll } from "../hooks/use-focused-input-scroll";
 
@@ -67,6 +68,7 @@ export function CanvasPanel({
   const { scrollRef, contentRef, revealFocusedInput } = useFocusedInputScroll();
   const isExpandable = !isAtSide && Boolean(details);
   if (isExpanded && !details) setIsExpanded(false);
+  useAndroidBack(isExpandable && isExpanded, () => setIsExpanded(false));
   return (
     <View style={isAtSide ? styles.side : [styles.bottom, { maxHeight }]}>
       {isExpandable && <ExpandControl isExpanded={isExpanded} onChange={setIsExpanded} />}

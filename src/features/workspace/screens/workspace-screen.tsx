@@ -1,5 +1,6 @@
 import { useMemo, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { useAndroidBack } from "../../../hooks/use-android-back";
 import { useWindowLayout } from "../../../hooks/use-window-layout";
 import type { ScreenProps } from "../../../navigation/routes";
 import { useAnnotationEditor } from "../../annotation/hooks/use-annotation-editor";
@@ -62,6 +63,9 @@ function Workspace(screenProps: ScreenProps<"Workspace">): ReactElement {
     annotationEditor.selectAnnotation(isAnnotation ? recordId : null);
     if (isAnnotation) setGroup("annotate");
   }
+
+  const hasSelection = selectedMeasurement !== undefined || annotationEditor.selectedId !== null;
+  useAndroidBack(hasSelection, () => selectRecord(null));
 
   function selectGroup(nextGroup: PickerGroup): void {
     selectRecord(null);
