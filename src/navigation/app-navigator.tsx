@@ -27,7 +27,10 @@ function renderScreen<Name extends RouteName>(name: Name): ReactElement {
       name={name}
       component={component}
       layout={({ children }) => <ScreenLayout surface={surface}>{children}</ScreenLayout>}
-      options={{ contentStyle: { backgroundColor: palettes[surface].background } }}
+      options={{
+        contentStyle: { backgroundColor: palettes[surface].background },
+        statusBarStyle: surface === "dark" ? "light" : "dark",
+      }}
     />
   );
 }

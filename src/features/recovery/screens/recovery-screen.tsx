@@ -4,7 +4,6 @@ import DatabaseZap from "lucide-react-native/icons/database-zap";
 import HardDrive from "lucide-react-native/icons/hard-drive";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StatusBar } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
 import { Button } from "../../../components/button";
 import type { IconComponent } from "../../../components/icon";
@@ -32,7 +31,6 @@ export function RecoveryScreen({ error }: { error: unknown }): ReactElement {
   const failure = classifyStartupError(error);
   return (
     <Screen header={<SafeAreaView edges={["top"]} />}>
-      <StatusBar barStyle="dark-content" />
       <MessageState
         {...FAILURE_STYLES[failure]}
         title={t(`failures.${failure}.title`)}

@@ -2,6 +2,7 @@
     <style name="AppTheme" parent="Theme.AppCompat.Light.NoActionBar">
         <item name="android:editTextBackground">@drawable/rn_edit_text_material</item>
         <item name="android:windowBackground">@color/screen_background</item>
+        <item name="android:windowLightStatusBar">true</item>
         <item name="colorAccent">@color/primary</item>
     </style>
 
