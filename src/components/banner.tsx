@@ -2,8 +2,8 @@ import CircleAlert from "lucide-react-native/icons/circle-alert";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import Info from "lucide-react-native/icons/info";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
-import type { ReactElement, ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { useEffect, type ReactElement, type ReactNode } from "react";
+import { AccessibilityInfo, StyleSheet, View } from "react-native";
 import { usePalette } from "../theme/surface";
 import { radii, spacing } from "../theme/tokens";
 import { AppText } from "./app-text";
@@ -24,6 +24,12 @@ export function Banner({ tone, message, icon = TONE_ICONS[tone], children }: Ban
   const palette = usePalette();
   const { content, background } = TONE_COLORS[tone];
   const isAlert = tone === "warning" || tone === "danger";
+
+  useEffect(() => {
+    // The alert role announces nothing on iOS or Android.
+    if (tone === "danger") AccessibilityInfo.announceForAccessibility(message);
+  }, [tone, message]);
+
   return (
     <View style={[styles.banner, { backgroundColor: palette[background] }]}>
       <Icon icon={icon} color={content} size={20} />

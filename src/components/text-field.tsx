@@ -40,9 +40,10 @@ export function TextField({
       <View style={[styles.box, isFocused && styles.focused, error !== undefined && styles.invalid]}>
         <TextInput
           aria-label={label}
-          // Autofill and spell-checking services keep or transmit what is typed.
+          // Autofill, autocorrection and spell-checking services keep or transmit what is typed.
           autoComplete="off"
           importantForAutofill="no"
+          autoCorrect={false}
           spellCheck={false}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={palette.textMuted}

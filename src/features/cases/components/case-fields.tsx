@@ -45,7 +45,6 @@ export function CaseFields(): ReactElement {
             name="initials"
             label={t("fields.initials")}
             autoCapitalize="characters"
-            autoCorrect={false}
             returnKeyType="next"
             submitBehavior="submit"
             onSubmitEditing={() => ageRef.current?.focus()}

@@ -14,7 +14,7 @@ const LIMITS = {
   dicomMegapixels: MAX_DICOM_MEGAPIXELS,
 };
 
-/** Returns one paragraph per file, and announces the text to screen readers. */
+/** Returns one paragraph per file. */
 function useRefusalText(refusals: readonly Refusal[]): { title: string; message: string } {
   const { t } = useTranslation("images");
   const message = refusals
@@ -23,13 +23,14 @@ function useRefusalText(refusals: readonly Refusal[]): { title: string; message:
       return fileName === null ? cause : t("refusal.namedCause", { fileName, cause });
     })
     .join("\n\n");
-  useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
   return { title: t("refusal.title", { count: refusals.length }), message };
 }
 
 /** Fills the frame when no file could be loaded. */
 export function RefusalState({ refusals }: { refusals: readonly Refusal[] }): ReactElement {
-  return <MessageState icon={FileX} tone="danger" {...useRefusalText(refusals)} />;
+  const { title, message } = useRefusalText(refusals);
+  useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
+  return <MessageState icon={FileX} tone="danger" title={title} message={message} />;
 }
 
 /** Accompanies the review of the files that could be loaded. */

@@ -69,7 +69,6 @@ export function DeleteAllRow(): ReactElement {
           value={typedText}
           onChangeText={setTypedText}
           autoCapitalize="characters"
-          autoCorrect={false}
           returnKeyType="done"
         />
         {errorMessage !== null && <Banner tone="danger" message={errorMessage} />}
