@@ -27,7 +27,7 @@ export interface LandmarkOffset {
   distancePx: number;
 }
 
-export interface AttemptScore {
+interface AttemptScore {
   values: ValueComparison[];
   /** In descending order of distance. */
   offsets: LandmarkOffset[];
