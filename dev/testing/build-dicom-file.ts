@@ -37,9 +37,15 @@ const DICTIONARY = {
   windowWidth: [0x00281051, "DS"],
   rescaleIntercept: [0x00281052, "DS"],
   rescaleSlope: [0x00281053, "DS"],
+  voiLutFunction: [0x00281056, "CS"],
+  modalityLut: [0x00283000, "SQ"],
+  voiLut: [0x00283010, "SQ"],
+  presentationLutShape: [0x20500020, "CS"],
 } as const;
 
 const TRANSFER_SYNTAX_TAG = 0x00020010;
+const LUT_DESCRIPTOR_TAG = 0x00283002;
+const LUT_DATA_TAG = 0x00283006;
 const PIXEL_DATA_TAG = 0x7fe00010;
 const ITEM_TAG = 0xfffee000;
 const SEQUENCE_END_TAG = 0xfffee0dd;
@@ -48,7 +54,15 @@ const UNDEFINED_LENGTH = 0xffffffff;
 type SyntaxName = keyof typeof TRANSFER_SYNTAXES;
 type AttributeName = keyof typeof DICTIONARY;
 
-export interface DicomOptions extends Partial<Record<AttributeName, string | number>> {
+interface LookupTableOptions {
+  entryCount: number;
+  firstValue: number;
+  data: Uint8Array;
+}
+
+type AttributeValue = string | number | LookupTableOptions;
+
+export interface DicomOptions extends Partial<Record<AttributeName, AttributeValue>> {
   syntax?: SyntaxName;
   /** Uncompressed bytes, or a list of compressed fragments. */
   pixelData?: Uint8Array | Uint8Array[];
@@ -63,10 +77,9 @@ function encodeInteger(value: number, byteCount: number, syntax: SyntaxName): Bu
 function encodeHeader(tag: number, valueRepresentation: string, length: number, syntax: SyntaxName): Buffer {
   const tagBytes = [encodeInteger(tag >>> 16, 2, syntax), encodeInteger(tag & 0xffff, 2, syntax)];
   if (syntax === "implicit") return Buffer.concat([...tagBytes, encodeInteger(length, 4, syntax)]);
-  const lengthBytes =
-    valueRepresentation === "OB"
-      ? [Buffer.alloc(2), encodeInteger(length, 4, syntax)]
-      : [encodeInteger(length, 2, syntax)];
+  const lengthBytes = ["OB", "OW", "SQ"].includes(valueRepresentation)
+    ? [Buffer.alloc(2), encodeInteger(length, 4, syntax)]
+    : [encodeInteger(length, 2, syntax)];
   return Buffer.concat([...tagBytes, Buffer.from(valueRepresentation), ...lengthBytes]);
 }
 
@@ -82,6 +95,21 @@ function encodeElement(
     value,
     padding,
   ]);
+}
+
+/** Returns the one item of a LUT sequence. */
+function encodeLookupTable({ entryCount, firstValue, data }: LookupTableOptions, syntax: SyntaxName): Buffer {
+  const descriptor = [entryCount, firstValue, 16].map((value) => encodeInteger(value & 0xffff, 2, syntax));
+  const elements = [
+    encodeElement(LUT_DESCRIPTOR_TAG, "US", Buffer.concat(descriptor), syntax),
+    encodeElement(LUT_DATA_TAG, "OW", data, syntax),
+  ];
+  return encodeElement(ITEM_TAG, "", Buffer.concat(elements), "implicit");
+}
+
+function encodeValue(value: AttributeValue, valueRepresentation: string, syntax: SyntaxName): Buffer {
+  if (typeof value === "object") return encodeLookupTable(value, syntax);
+  return valueRepresentation === "US" ? encodeInteger(Number(value), 2, syntax) : Buffer.from(String(value));
 }
 
 function encodePixelData(pixelData: Uint8Array | Uint8Array[], syntax: SyntaxName): Buffer {
@@ -113,9 +141,7 @@ export function buildDicomFile(overrides: DicomOptions = {}): Buffer {
     const value = options[name];
     if (value === undefined) return [];
     const [tag, valueRepresentation] = DICTIONARY[name];
-    const bytes =
-      valueRepresentation === "US" ? encodeInteger(Number(value), 2, syntax) : Buffer.from(String(value));
-    return [encodeElement(tag, valueRepresentation, bytes, syntax)];
+    return [encodeElement(tag, valueRepresentation, encodeValue(value, valueRepresentation, syntax), syntax)];
   });
   const dataSet = Buffer.concat(pixelData ? [...elements, encodePixelData(pixelData, syntax)] : elements);
   return Buffer.concat([

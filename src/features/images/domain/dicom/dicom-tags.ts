@@ -23,5 +23,9 @@ export const TAGS = {
   rescaleSlope: "x00281053",
   voiLutFunction: "x00281056",
   modalityLutSequence: "x00283000",
+  lutDescriptor: "x00283002",
+  lutData: "x00283006",
+  voiLutSequence: "x00283010",
+  presentationLutShape: "x20500020",
   pixelData: "x7fe00010",
 } as const;

@@ -9,28 +9,14 @@ import {
   encodeRle,
   encodeUniformExtendedJpeg,
 } from "./frame-encoders";
-
-/** Maps the values 1000 to 1255 onto the gray levels 0 to 255. */
-const OFFSET_WINDOW = { windowCenter: 1128, windowWidth: 256 };
-
-const encodeSamples = (samples) => Buffer.from(Uint16Array.from(samples).buffer);
-const convertBytes = (bytes, announceSlowDecoding = jest.fn()) =>
-  convertDicom(createRangeReader(bytes), announceSlowDecoding);
-const convertFile = (options) => convertBytes(buildDicomFile(options));
-
-/** Returns the pixel bytes of the BMP, top row first. */
-async function renderFile(options) {
-  const bmp = Buffer.from((await convertFile(options)).bmp);
-  const height = bmp.readInt32LE(22);
-  const rowByteCount = (bmp.readInt32LE(18) * bmp.readUInt16LE(28)) / 8;
-  const rowStride = (bmp.length - bmp.readUInt32LE(10)) / height;
-  return Array.from({ length: height }, (_value, y) => [
-    ...bmp.subarray(bmp.length - (y + 1) * rowStride).subarray(0, rowByteCount),
-  ]).flat();
-}
-
-const renderRow = (samples, options) =>
-  renderFile({ rows: 1, columns: samples.length, pixelData: encodeSamples(samples), ...options });
+import {
+  convertBytes,
+  convertFile,
+  encodeSamples,
+  OFFSET_WINDOW,
+  renderFile,
+  renderRow,
+} from "./render-dicom";
 
 describe("encodings", () => {
   const size = { width: 34, height: 32 };
@@ -107,50 +93,6 @@ describe("encodings", () => {
     expect(
       await renderFile({ syntax: "rle", rows: 1, numberOfFrames: 2, pixelData, ...OFFSET_WINDOW }),
     ).toEqual([10, 20]);
-  });
-});
-
-describe("gray levels", () => {
-  test("the window clips values outside it", async () => {
-    expect(await renderRow([0, 1100, 4000], OFFSET_WINDOW)).toEqual([0, 100, 255]);
-  });
-
-  test("the first of several windows applies", async () => {
-    expect(await renderRow([1100], { windowCenter: "1128\\50", windowWidth: "256\\100" })).toEqual([100]);
-  });
-
-  test("MONOCHROME1 is inverted", async () => {
-    expect(
-      await renderRow([1000, 1055], { ...OFFSET_WINDOW, photometricInterpretation: "MONOCHROME1" }),
-    ).toEqual([255, 200]);
-  });
-
-  test.each([12, 16])("signed samples of %d bits keep their order", async (bitsStored) => {
-    expect(
-      await renderRow([-100, 0, 100], {
-        bitsStored,
-        pixelRepresentation: 1,
-        windowCenter: 0,
-        windowWidth: 256,
-      }),
-    ).toEqual([28, 128, 228]);
-  });
-
-  test("bits above Bits Stored are ignored", async () => {
-    expect(await renderRow([0x8000 + 1100], { ...OFFSET_WINDOW, bitsStored: 12 })).toEqual([100]);
-  });
-
-  test("rescale applies before the window", async () => {
-    expect(await renderRow([10, 50], { ...OFFSET_WINDOW, rescaleSlope: 2, rescaleIntercept: 1000 })).toEqual([
-      20, 100,
-    ]);
-  });
-
-  test.each([
-    ["no window", {}],
-    ["a window that misses every value", OFFSET_WINDOW],
-  ])("with %s the values span the gray scale", async (_name, options) => {
-    expect(await renderRow([100, 120, 200], options)).toEqual([0, 51, 255]);
   });
 });
 
