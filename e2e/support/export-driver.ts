@@ -30,7 +30,7 @@ export function listPdfImages(bytes: Uint8Array) {
   const streams = Buffer.from(bytes)
     .toString("latin1")
     .matchAll(/stream\n(\xff\xd8\xff.*?)\nendstream/gs);
-  return [...streams].map((match) => Buffer.from(match[1], "latin1"));
+  return [...streams].map((match) => Buffer.from(match[1]!, "latin1"));
 }
 
 /** Returns the center of each pixel of an image file whose color satisfies `isMatch`. */
@@ -41,7 +41,7 @@ export async function findPixels(
   const { data, info } = await sharp(bytes).removeAlpha().raw().toBuffer({ resolveWithObject: true });
   const points: { x: number; y: number }[] = [];
   for (let index = 0; index < info.width * info.height; index += 1) {
-    if (isMatch(data[3 * index], data[3 * index + 1], data[3 * index + 2])) {
+    if (isMatch(data[3 * index]!, data[3 * index + 1]!, data[3 * index + 2]!)) {
       points.push({ x: (index % info.width) + 0.5, y: Math.floor(index / info.width) + 0.5 });
     }
   }

@@ -11,9 +11,9 @@ export async function buildForProduction(entry: "desktop" | "dev", outputDirecto
   await promisify(execFile)(process.execPath, ["node_modules/webpack-cli/bin/cli.js", ...options]);
 }
 
-/** Serves `directory` on a free loopback port. */
-export async function serveDirectory(directory: string) {
-  const server = createServer(sirv(directory, { single: true })).listen(0, "127.0.0.1");
+/** Serves `directory` on a loopback port, by default a free one. */
+export async function serveDirectory(directory: string, port = 0) {
+  const server = createServer(sirv(directory, { single: true })).listen(port, "127.0.0.1");
   await once(server, "listening");
   return {
     origin: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
