@@ -32,13 +32,14 @@ export const CaseSections = memo(function CaseSections({
           <SummaryTiles contents={contents} />
           <ImagesSection contents={contents} />
           <MeasurementsSection contents={contents} />
+          {isWide && <TrendsSection contents={contents} />}
         </View>
         <View style={columnStyle}>
           <PlansSection contents={contents} />
           <OutcomesSection contents={contents} />
           <FindingsSection contents={contents} />
           <FollowUpsSection contents={contents} />
-          <TrendsSection contents={contents} />
+          {!isWide && <TrendsSection contents={contents} />}
           <NotesSection caseRecord={caseRecord} />
           <ExportSection caseId={caseRecord.id} />
         </View>

@@ -48,18 +48,26 @@ function ValueCell({ value }: { value: FormattedValue }): ReactElement {
 export function ValueTable({ title, columns, rows, hasFullNames }: ValueTableProps): ReactElement {
   const { divider } = usePalette();
   const { fontScale } = useWindowDimensions();
-  const nameStyle = hasFullNames || fontScale > MAX_INLINE_FONT_SCALE ? styles.fullLine : styles.cell;
+  const isInline = !hasFullNames && fontScale <= MAX_INLINE_FONT_SCALE;
+  const rowStyle = [styles.row, isInline && styles.columns];
+  const nameStyle = isInline && styles.cell;
+  const cellsStyle = [styles.columns, isInline && { flex: columns.length }];
   return (
     <View>
-      <View style={styles.row}>
+      <View style={rowStyle}>
         <View style={nameStyle}>{Boolean(title) && <AppText variant="smallStrong">{title}</AppText>}</View>
-        {columns.map((column, index) => (
-          <View key={index} aria-hidden style={styles.cell}>
-            <AppText variant="smallStrong" color="textSecondary" style={styles.number}>
+        <View aria-hidden style={cellsStyle}>
+          {columns.map((column, index) => (
+            <AppText
+              key={index}
+              variant="smallStrong"
+              color="textSecondary"
+              style={[styles.cell, styles.number]}
+            >
               {column}
             </AppText>
-          </View>
-        ))}
+          ))}
+        </View>
       </View>
       {rows.map((row) => (
         <View
@@ -67,17 +75,19 @@ export function ValueTable({ title, columns, rows, hasFullNames }: ValueTablePro
           accessible
           role="group"
           aria-label={describeRow(row, columns)}
-          style={[styles.row, styles.bodyRow, { borderTopColor: divider }]}
+          style={[rowStyle, styles.bodyRow, { borderTopColor: divider }]}
         >
           <AppText variant={hasFullNames ? "captionStrong" : "bodyStrong"} style={nameStyle}>
             {hasFullNames ? row.values[0].fullName : row.values[0].name}
           </AppText>
-          {row.values.map((value, index) => (
-            <ValueCell key={index} value={value} />
-          ))}
-          <AppText variant="bodyStrong" color="primary" style={[styles.cell, styles.number]}>
-            {row.difference}
-          </AppText>
+          <View style={cellsStyle}>
+            {row.values.map((value, index) => (
+              <ValueCell key={index} value={value} />
+            ))}
+            <AppText variant="bodyStrong" color="primary" style={[styles.cell, styles.number]}>
+              {row.difference}
+            </AppText>
+          </View>
         </View>
       ))}
     </View>
@@ -85,9 +95,9 @@ export function ValueTable({ title, columns, rows, hasFullNames }: ValueTablePro
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", flexWrap: "wrap", columnGap: spacing.xs, paddingVertical: spacing.xs },
+  row: { paddingVertical: spacing.xs },
   bodyRow: { borderTopWidth: 1 },
-  fullLine: { width: "100%" },
+  columns: { flexDirection: "row", gap: spacing.xs },
   cell: { flex: 1 },
   number: { textAlign: "right" },
 });

@@ -1,9 +1,10 @@
-import type { Point } from "../../../core/geometry/point";
+import { computeDistance, type Point } from "../../../core/geometry/point";
 import { expandRect, type Rect, type Size } from "../../../core/geometry/rect";
 import { typography } from "../../../theme/tokens";
 import {
   clipSegment,
   createCenteredRect,
+  getRectCenter,
   intersectsRect,
   listSegments,
   moveRectInside,
@@ -35,8 +36,9 @@ export interface ChartLayout {
 
 const { fontSize, lineHeight } = typography.small;
 const LABEL_GAP = 6;
+const MARKER_SIZE = { width: 9, height: 9 };
 /** Holds the procedure's label and, under it, the label of a value on the top grid line. */
-const TOP_MARGIN = 2 * lineHeight;
+const TOP_MARGIN = 2 * lineHeight + LABEL_GAP;
 /** Holds the lower half of the lowest tick's label, and the dates. */
 const BOTTOM_MARGIN = 1.5 * lineHeight;
 /** Between the edges of the plot and its first and last date. */
@@ -81,19 +83,26 @@ function prioritizeEnds<Item>(items: readonly Item[]): Item[] {
   return [...items.slice(-1), ...items.slice(0, -1)];
 }
 
+function isNearestMarker(marker: Marker, markers: readonly Marker[], position: Point): boolean {
+  return markers.every((other) => computeDistance(other, position) >= computeDistance(marker, position));
+}
+
 /** Labels each marker above or below, clear of `lines`. A marker without a free position gets no label. */
 function placeValueLabels(markers: readonly Marker[], lines: readonly Segment[], bounds: Rect): ChartLabel[] {
+  const markerRects = markers.map((marker) => createCenteredRect(marker, MARKER_SIZE));
   const labels: ChartLabel[] = [];
   const isFree = (rect: Rect): boolean =>
-    !labels.some((other) => intersectsRect(rect, other)) && !lines.some((line) => clipSegment(line, rect));
+    ![...markerRects, ...labels].some((other) => intersectsRect(rect, other)) &&
+    !lines.some((line) => clipSegment(line, rect));
 
-  for (const { x, y, text } of prioritizeEnds(markers)) {
+  for (const marker of prioritizeEnds(markers)) {
+    const { x, y, text } = marker;
     const offsetX = (measureLabel(text).width + LABEL_GAP) / 2;
     const offsetY = lineHeight / 2 + LABEL_GAP;
     const label = [y - offsetY, y + offsetY, y - offsetY - LABEL_GAP, y - 2 * offsetY]
       .flatMap((centerY) => [x, x + offsetX, x - offsetX].map((centerX) => ({ x: centerX, y: centerY })))
       .map((center) => createLabel("value", text, center, bounds))
-      .find(isFree);
+      .find((candidate) => isFree(candidate) && isNearestMarker(marker, markers, getRectCenter(candidate)));
     if (label) labels.push(label);
   }
   return labels;
@@ -152,7 +161,7 @@ export function layOutChart(trend: Trend, size: Size, { i18n, formatter }: Chart
       createLabel("procedure", i18n.t("comparison:trends.procedure"), { x: procedureX, y: 0 }, bounds),
     );
   }
-  const valueBounds = { ...plot, y: lineHeight, height: size.height - 2 * lineHeight };
+  const valueBounds = { ...plot, y: lineHeight, height: bottom - lineHeight };
   const bandBottom = range?.min === undefined ? bottom : getY(range.min);
 
   return {

@@ -23,7 +23,13 @@ function PreviewFigure({ figure, scale }: { figure: ReportFigure; scale: number 
   const [hasFailed, setHasFailed] = useState(false);
   const width = figure.width * scale;
   return (
-    <View style={[styles.figure, { width: Math.max(width, MIN_CAPTION_WIDTH) }]}>
+    <View
+      style={[
+        styles.figure,
+        figure.trend && styles.captionFirst,
+        { width: Math.max(width, MIN_CAPTION_WIDTH) },
+      ]}
+    >
       <View accessible role="img" aria-label={figure.caption}>
         <FigureView
           figure={applyPreviewPath(figure)}
@@ -72,4 +78,5 @@ export function PreviewFigures({
 const styles = StyleSheet.create({
   row: { flexDirection: "row", flexWrap: "wrap", justifyContent: "center", gap: FIGURE_GAP },
   figure: { gap: spacing.xxs },
+  captionFirst: { flexDirection: "column-reverse" },
 });

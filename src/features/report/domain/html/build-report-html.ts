@@ -57,7 +57,9 @@ function renderFigure(figure: ReportFigure, figurePaths: FigurePaths): string {
     renderText("p", "strong", caption),
     ...userTexts.map((text) => renderText("p", "user-text", text)),
   ]);
-  return `<figure style="width: ${((100 * width) / PAGE_CONTENT_WIDTH).toFixed(2)}%">${image}${captionHtml}</figure>`;
+  // Under a chart, the caption reads as the title of the next chart.
+  const content = figure.trend ? captionHtml + image : image + captionHtml;
+  return `<figure style="width: ${((100 * width) / PAGE_CONTENT_WIDTH).toFixed(2)}%">${content}</figure>`;
 }
 
 function renderBlock(block: ReportBlock, figurePaths: FigurePaths): string {

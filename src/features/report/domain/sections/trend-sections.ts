@@ -26,11 +26,11 @@ function buildChangeTable(trends: readonly Trend[], { i18n, formatter }: ReportC
     { text: formatter.formatDate(date), color: "textMuted" },
   ];
   const columns = [
-    { title: t("trends.columns.name"), widthPct: 28 },
-    { title: t("trends.columns.baseline"), widthPct: 16 },
-    { title: t("trends.columns.date"), widthPct: 14 },
-    { title: t("trends.columns.last"), widthPct: 16 },
-    { title: t("trends.columns.date"), widthPct: 14 },
+    { title: t("trends.columns.name"), widthPct: 32 },
+    { title: t("trends.columns.baseline"), widthPct: 15 },
+    { title: t("trends.columns.date"), widthPct: 13 },
+    { title: t("trends.columns.last"), widthPct: 15 },
+    { title: t("trends.columns.date"), widthPct: 13 },
     { title: t("change"), widthPct: 12 },
   ];
   const rows = trends.map(({ title, baseline, lastPoint, change }) => [
@@ -51,6 +51,7 @@ export function buildTrendSections(context: ReportContext): ReportSection[] {
   for (let index = 0; index < figures.length; index += COLUMN_COUNT) {
     blocks.push({ kind: "figures", figures: figures.slice(index, index + COLUMN_COUNT) });
   }
+  blocks.push({ kind: "subheading", text: t("trends.table.title"), details: t("trends.table.details") });
   blocks.push(buildChangeTable(trends, context));
   for (const text of new Set(trends.flatMap(({ scaleWarnings }) => scaleWarnings)))
     blocks.push({ kind: "warning", text });
