@@ -66,21 +66,31 @@ test("acceptance check 6: a 60 mm cut and a 10° correction give a wedge of 10.6
   await expect(getResult(page, "Medial opening wedge 10.6 mm")).toBeVisible();
 });
 
-test("an open image becomes a saved HTO plan in 12 taps", async ({ app, page }) => {
-  const canvas = await openPlanner(app, { measurements: [], path: `/images/${image.id}` });
-  let tapCount = 0;
-  await page.exposeFunction("countTap", () => (tapCount += 1));
-  await page.evaluate(() => document.addEventListener("pointerdown", () => window.countTap(), true));
+for (const side of ["R", "L"]) {
+  const mapToSide = ({ x, y }) => ({ x: side === "R" ? x : image.widthPx - x, y });
 
-  await app.tapButton("Limb alignment");
-  await canvas.tapPoints(measurement.points);
-  await app.tapButton("Plan osteotomy");
-  await expect(app.getText("Tap the tibial hinge")).toBeVisible();
-  await canvas.tapPoints([hinge, cutEnd]);
+  test(`an open image of side ${side} becomes a saved HTO plan in 12 taps`, async ({ app, page }) => {
+    const canvas = await openPlanner(app, {
+      cases: [{ ...caseRecord, side }],
+      measurements: [],
+      path: `/images/${image.id}`,
+    });
+    let tapCount = 0;
+    await page.exposeFunction("countTap", () => (tapCount += 1));
+    await page.evaluate(() => document.addEventListener("pointerdown", () => window.countTap(), true));
 
-  expect(await savePlan(app)).toMatchObject([{ procedure: "HTO_open", targetValue: 62.5 }]);
-  expect(tapCount).toBe(12);
-});
+    await app.tapButton("Limb alignment");
+    await canvas.tapPoints(measurement.points.map(mapToSide));
+    await app.tapButton("Plan osteotomy");
+    await expect(app.getText("Tap the tibial hinge")).toBeVisible();
+    await canvas.tapPoints([hinge, cutEnd].map(mapToSide));
+
+    expect(await savePlan(app)).toMatchObject([
+      { procedure: "HTO_open", targetValue: 62.5, correctionDeg: expect.closeTo(plan.correctionDeg, 0) },
+    ]);
+    expect(tapCount).toBe(12);
+  });
+}
 
 test("a plan in progress survives calibration and gains its wedge", async ({ app, page }) => {
   const canvas = await openPlanner(app, { images: [uncalibratedImage] });

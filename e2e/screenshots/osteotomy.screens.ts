@@ -78,11 +78,12 @@ test("an uncalibrated closing wedge", async ({ app, page }) => {
 for (const [name, overrides] of Object.entries({
   "no-image": { images: [], measurements: [] },
   "no-measurement": { measurements: [buildMeasurement(image, { tool: "hka" })] },
+  "invalid-limb": { measurements: [{ ...measurement, points: landmarks.slice(1) }] },
   "several-limbs": { measurements: [measurement, buildMeasurement(image, { role: "reference" })] },
 })) {
   test(name, async ({ app, page }) => {
     await startPlanner(app, overrides);
-    await expect(app.getText(/Measure the limb first|Which limb/)).toBeVisible();
+    await expect(app.getText(/Measure the limb first|Which limb|Check the landmarks/)).toBeVisible();
     await captureScreen(page, `planner-${name}`);
   });
 }

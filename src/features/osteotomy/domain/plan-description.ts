@@ -12,8 +12,8 @@ import {
 } from "../../measurement/domain/format-value";
 import type { Alignment } from "./limb";
 import type { OsteotomyPlan, Procedure } from "./osteotomy-plan";
-import type { PlanParameters, PlanResult, PlanSolution, SolvedCut } from "./plan-osteotomy";
-import type { PlanWarning } from "./plan-warnings";
+import type { PlanResult, PlanSolution, SolvedCut } from "./plan-osteotomy";
+import { WARNING_DECIMAL_COUNT, type PlanWarning } from "./plan-warnings";
 import { getBone, getWedgeType, type Bone, type Cortex } from "./procedure";
 
 export const ANGLE_KEYS = ["hka", "mpta", "ldfa"] as const;
@@ -108,13 +108,17 @@ export function describeDeformity(alignment: Alignment, context: DescriptionCont
 }
 
 export function describeWarnings(solution: PlanSolution, context: DescriptionContext): string[] {
-  const { i18n, scaleWarning } = context;
+  const { i18n, formatter, scaleWarning } = context;
   const { hka, mpta, ldfa } = solution.after.alignment;
+  const formatAngle = (angleDeg: number): string =>
+    `${formatter.formatNumber(angleDeg, WARNING_DECIMAL_COUNT)}°`;
   const values: Partial<Record<PlanWarning, string>> = {
     implausiblePlateauWidth: formatQuantity(solution.plateauWidthMm ?? 0, "mm", context),
-    mptaOutOfRange: formatQuantity(mpta, "deg", context),
-    ldfaOutOfRange: formatQuantity(ldfa, "deg", context),
-    residualValgus: formatQuantity(hka, "deg", context),
+    largeCorrection: formatAngle(Math.max(...solution.cuts.map((cut) => cut.correctionDeg))),
+    mptaOutOfRange: formatAngle(mpta),
+    ldfaOutOfRange: formatAngle(ldfa),
+    residualValgus: formatAngle(hka),
+    increasedVarus: formatAngle(-hka),
   };
   const messages = solution.warnings.map((warning) =>
     i18n.t(`osteotomy:warnings.${warning}`, { value: values[warning] }),
@@ -122,18 +126,15 @@ export function describeWarnings(solution: PlanSolution, context: DescriptionCon
   return scaleWarning === null ? messages : [scaleWarning, ...messages];
 }
 
-function describeTarget(
-  { after }: PlanSolution,
-  parameters: PlanParameters,
-  context: DescriptionContext,
-): string {
+function describeTarget({ after }: PlanSolution, plan: OsteotomyPlan, context: DescriptionContext): string {
   const { i18n } = context;
   const { hka, ldfa, weightBearingLine } = after.alignment;
-  const target =
-    parameters.targetMode === "pct"
-      ? i18n.t("osteotomy:targets.pct", { value: formatQuantity(weightBearingLine, "pct", context) })
-      : i18n.t("osteotomy:targets.hka", { value: formatValue("hka", hka, context).text });
-  return parameters.femoralLevel
+  const value =
+    plan.targetMode === "pct"
+      ? formatQuantity(weightBearingLine, "pct", context)
+      : formatValue("hka", hka, context).text;
+  const target = i18n.t(`osteotomy:targets.${plan.options.whatIfMode ?? plan.targetMode}`, { value });
+  return plan.femoralLevel
     ? i18n.t("osteotomy:targets.doubleLevel", { ldfa: formatQuantity(ldfa, "deg", context), target })
     : target;
 }
@@ -175,14 +176,14 @@ export function describeRemark(value: FormattedValue, { i18n }: DescriptionConte
 
 export function describePlan(
   solution: PlanSolution,
-  parameters: PlanParameters,
+  plan: OsteotomyPlan,
   context: DescriptionContext,
 ): PlanDescription {
   const { before, after } = solution;
   const cuts = solution.cuts.map((cut) => describeCut(cut, context));
   return {
     title: cuts.map((cut) => cut.title).join(" + "),
-    target: describeTarget(solution, parameters, context),
+    target: describeTarget(solution, plan, context),
     cuts,
     rows: ROW_KEYS.map((key) =>
       describeAlignmentRow(key, before.alignment[key], after.alignment[key], context),
@@ -209,11 +210,17 @@ export function describePlanUpdate(
     return wedgeMm === null ? angle : `${angle} (${formatQuantity(wedgeMm, "mm", context)})`;
   }
 
-  return result.cuts.map((cut, index) =>
-    i18n.t("osteotomy:update.change", {
+  function describeHka(hka: number): string {
+    return i18n.t("osteotomy:targets.hka", { value: formatValue("hka", hka, context).text });
+  }
+
+  return result.cuts.map((cut, index) => {
+    const storedCut = index === 0 ? (plan.femoralLevel ?? plan) : plan;
+    const keepsCorrection = storedCut === plan && plan.options.whatIfMode !== undefined;
+    return i18n.t("osteotomy:update.change", {
       title: describeProcedure(cut.procedure, cut.cortex, i18n),
-      before: describeSize(index === 0 ? (plan.femoralLevel ?? plan) : plan),
-      after: describeSize(cut),
-    }),
-  );
+      before: keepsCorrection ? describeHka(plan.postHKA) : describeSize(storedCut),
+      after: keepsCorrection ? describeHka(result.values.postHKA) : describeSize(cut),
+    });
+  });
 }

@@ -10,14 +10,31 @@ type SourceImage = Pick<CaseImage, "pxPerMm">;
 export type PlanDefinition = PlanParameters &
   Pick<OsteotomyPlan, "id" | "caseId" | "sourceMeasurementId" | "options" | "createdAt">;
 
+/** The parameters of a draft, or a stored plan. */
+type SolvablePlan = PlanParameters & Partial<Pick<OsteotomyPlan, "options" | "correctionDeg">>;
+
+/** The HKA of a stored "What if" plan is a result, so it is the correction that stays when a landmark moves. */
+function getEffectiveTarget(plan: SolvablePlan): Pick<PlanParameters, "targetMode" | "targetValue"> {
+  const { targetMode, targetValue, options, correctionDeg } = plan;
+  return targetMode === "hka" && options?.whatIfMode && correctionDeg !== undefined
+    ? { targetMode: "angle", targetValue: correctionDeg }
+    : { targetMode, targetValue };
+}
+
 /** Runs `planOsteotomy` on stored records. `age` affects only the warnings. */
 export function solvePlan(
-  parameters: PlanParameters,
+  plan: SolvablePlan,
   measurement: SourceMeasurement,
   image: SourceImage,
   age: number | null = null,
 ): PlanResult {
-  return planOsteotomy({ ...parameters, points: measurement.points, pxPerMm: image.pxPerMm, age });
+  return planOsteotomy({
+    ...plan,
+    ...getEffectiveTarget(plan),
+    points: measurement.points,
+    pxPerMm: image.pxPerMm,
+    age,
+  });
 }
 
 /** Returns the record of `plan` with every result computed again, or null when the planner rejects it. */
@@ -32,7 +49,7 @@ export function recomputePlan(
   const { postWeightBearingLine, ...storedValues } = result.values;
   const { targetMode, targetValue, options, femoralLevel } = plan;
   const [firstCut] = result.cuts;
-  // An entered correction is stored as the HKA that it yields, so recalibration changes no angle.
+  // The record's `targetMode` is `pct` or `hka`, so an entered correction is stored with the HKA that it yields.
   const storedTarget =
     targetMode === "pct" || targetMode === "hka"
       ? { targetMode, targetValue }

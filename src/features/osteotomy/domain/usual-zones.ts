@@ -9,7 +9,7 @@ import {
 import type { Cut } from "./cut";
 import { computePlateauWidth, getBoneAxis, type Limb } from "./limb";
 import type { Procedure } from "./osteotomy-plan";
-import { getBone, getWedgeType, type Cortex } from "./procedure";
+import { getBone, getWedgeType, type Bone, type Cortex } from "./procedure";
 
 /** Offsets are given for a plateau of this width and scale with the limb's own, so they need no calibration. */
 const REFERENCE_PLATEAU_WIDTH_MM = 75;
@@ -26,17 +26,19 @@ const DFO_OFFSETS = {
   cutEnd: { transverseMm: 20, longitudinalMm: 62 },
 };
 
-const USUAL_OFFSETS: Record<Procedure, { hinge: JointOffset; cutEnd: JointOffset }> = {
-  HTO_open: {
-    hinge: { transverseMm: -29, longitudinalMm: 15 },
-    cutEnd: { transverseMm: 25, longitudinalMm: 38 },
+/** By the cortex that the cut enters, like the prompts that describe these positions. */
+const USUAL_OFFSETS: Record<Bone, Record<Cortex, { hinge: JointOffset; cutEnd: JointOffset }>> = {
+  tibia: {
+    medial: {
+      hinge: { transverseMm: -29, longitudinalMm: 15 },
+      cutEnd: { transverseMm: 25, longitudinalMm: 38 },
+    },
+    lateral: {
+      hinge: { transverseMm: -29, longitudinalMm: 18 },
+      cutEnd: { transverseMm: 30, longitudinalMm: 25 },
+    },
   },
-  HTO_close: {
-    hinge: { transverseMm: -29, longitudinalMm: 18 },
-    cutEnd: { transverseMm: 30, longitudinalMm: 25 },
-  },
-  DFO_open: DFO_OFFSETS,
-  DFO_close: DFO_OFFSETS,
+  femur: { medial: DFO_OFFSETS, lateral: DFO_OFFSETS },
 };
 
 function getReferenceScale(limb: Limb): number {
@@ -76,6 +78,6 @@ export function getUsualCut(limb: Limb, procedure: Procedure, cortex: Cortex): C
     return addVectors(getMidpoint(jointMedial, jointLateral), offset);
   }
 
-  const { hinge, cutEnd } = USUAL_OFFSETS[procedure];
+  const { hinge, cutEnd } = USUAL_OFFSETS[getBone(procedure)][cortex];
   return { procedure, hinge: getPosition(hinge), cutEnd: getPosition(cutEnd) };
 }

@@ -1,7 +1,8 @@
 import { buildPoints } from "../../../../../dev/seed/measurement-builders";
 import { buildCut } from "../../../../../dev/seed/plan-builders";
+import { computeSignedDistance, createLine } from "../../../../core/geometry/line";
 import { computeWedgeHeight } from "../cut";
-import { femoralLevel, planLimb, valgusLimb, varusLimb } from "./fixtures";
+import { femoralLevel, image, planLimb, valgusLimb, varusLimb } from "./fixtures";
 
 const { hinge, cutEnd } = buildCut(varusLimb, "HTO_open");
 
@@ -82,6 +83,21 @@ describe.each(["HTO_open", "HTO_close", "DFO_open", "DFO_close"])("what if, %s",
   });
 });
 
+test.each([
+  ["HTO_open", varusLimb],
+  ["HTO_close", valgusLimb],
+])(
+  "the usual medial entry of %s lies 35 to 40 mm below the joint, as its prompt says",
+  (procedure, measurement) => {
+    const { before, cuts } = planLimb({ measurement, procedure });
+    const plateauLine = createLine(before.limb.plateauLateral, before.limb.plateauMedial);
+    const depthMm = computeSignedDistance(cuts[0].cutEnd, plateauLine) / image.pxPerMm;
+
+    expect(depthMm).toBeGreaterThan(35);
+    expect(depthMm).toBeLessThan(40);
+  },
+);
+
 describe("rejections", () => {
   test.each([
     ["the hinge on cutEnd", { hinge: cutEnd }, "hingeNearCutEnd"],
@@ -135,6 +151,16 @@ describe("warnings", () => {
     ["a DFO that leaves LDFA under 85°", { procedure: "DFO_close" }, "ldfaOutOfRange"],
     ["a DFO that leaves LDFA over 93°", { ...valgusPlan, targetValue: -3 }, "ldfaOutOfRange"],
     ["a valgus limb left in 2.1° of valgus", { ...valgusPlan, targetValue: 2.1 }, "residualValgus"],
+    [
+      "an entered angle with hinge and cut exchanged",
+      { targetMode: "angle", targetValue: 8, hinge: cutEnd, cutEnd: hinge },
+      "increasedVarus",
+    ],
+    [
+      "an HTO that takes back part of a DFO",
+      { femoralLevel: { ...femoralLevel, targetLdfa: 76 }, hinge: cutEnd, cutEnd: hinge },
+      "opposedCuts",
+    ],
     ["an adult plateau under 55 mm", { pxPerMm: 3.5 }, "implausiblePlateauWidth"],
     ["an adult plateau over 105 mm", { pxPerMm: 1.8, age: 16 }, "implausiblePlateauWidth"],
   ])("warns of %s", (_name, overrides, warning) => {
@@ -147,6 +173,9 @@ describe("warnings", () => {
     ["the LDFA that an HTO leaves", { measurement: valgusLimb }, "ldfaOutOfRange"],
     ["a valgus limb left in exactly 2° of valgus", { ...valgusPlan, targetValue: 2 }, "residualValgus"],
     ["a varus limb corrected into valgus", { targetMode: "hka", targetValue: 4 }, "residualValgus"],
+    ["a correction that reads 20.0°", { targetMode: "angle", targetValue: 20.04 }, "largeCorrection"],
+    ["a partly corrected varus", { targetMode: "angle", targetValue: 2 }, "increasedVarus"],
+    ["two cuts that share a correction", { femoralLevel }, "opposedCuts"],
     ["a child's plateau", { pxPerMm: 3.5, age: 15 }, "implausiblePlateauWidth"],
     ["an uncalibrated plateau", { pxPerMm: null }, "implausiblePlateauWidth"],
   ])("does not warn of %s", (_name, overrides, warning) => {

@@ -1,8 +1,9 @@
 import { buildDoubleLevelPlan, buildPlan } from "../../../../../dev/seed/plan-builders";
 import { createI18n } from "../../../../core/i18n/create-i18n";
 import { createFormatter } from "../../../../core/i18n/formatter";
-import { createDescriptionContext, describePlanUpdate } from "../plan-description";
+import { createDescriptionContext, describePlanUpdate, describeWarnings } from "../plan-description";
 import { presentPlan } from "../plan-presentation";
+import { recomputePlan, solvePlan } from "../recompute-plan";
 import { image, planLimb, valgusLimb, varusLimb } from "./fixtures";
 
 const formatter = createFormatter("en-GB", 1);
@@ -79,4 +80,38 @@ test("compares the stored correction with the updated one", () => {
   expect(
     describePlanUpdate(storedPlan, result, createDescriptionContext(image, null, i18n, formatter)),
   ).toEqual(["Medial opening HTO: 9.0° (9.5 mm) would become 10.0° (10.6 mm)."]);
+});
+
+test("a warning keeps the decimal that causes it at a precision of 0", () => {
+  const solution = planLimb({ targetMode: "angle", targetValue: 20.3 });
+  const context = createDescriptionContext(image, null, i18n, createFormatter("en-GB", 0));
+
+  expect(describeWarnings(solution, context)).toContain("The correction is 20.3°, over 20°.");
+});
+
+describe("a plan entered as a 10 mm wedge", () => {
+  const wedgePlan = buildPlan(varusLimb, image, { targetMode: "wedge", targetValue: 10 });
+  const editedLimb = {
+    points: varusLimb.points.map((point) =>
+      point.key === "hipCenter" ? { ...point, x: point.x + 40 } : point,
+    ),
+  };
+
+  test("says that its HKA follows from the wedge", () => {
+    expect(presentRecords({ plan: wedgePlan }).description.target).toMatch(
+      /^HKA .*, from the entered wedge$/,
+    );
+  });
+
+  test("keeps its wedge when a landmark moves", () => {
+    expect(recomputePlan(wedgePlan, editedLimb, image).wedgeMm).toBeCloseTo(10, 6);
+  });
+
+  test("reports a moved landmark as a change of HKA", () => {
+    const result = solvePlan(wedgePlan, editedLimb, image);
+
+    expect(
+      describePlanUpdate(wedgePlan, result, createDescriptionContext(image, null, i18n, formatter)),
+    ).toEqual([expect.stringMatching(/^Medial opening HTO: HKA .* would become HKA 2\.\d° varus\.$/)]);
+  });
 });

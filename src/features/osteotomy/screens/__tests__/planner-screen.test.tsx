@@ -126,6 +126,27 @@ describe("saved plans", () => {
     expect(screen.getAllByTestId(/^handle-/)).toHaveLength(5);
   });
 
+  test("the segment width is saved and changes no number", async () => {
+    const { listPlans } = await openPlan();
+    await pressButtons("Show details");
+    const slider = screen.getByLabelText("Width of the moving segment");
+    fireEvent(slider, "valueChange", 3);
+    fireEvent(slider, "slidingComplete", 3);
+
+    await pressButtons("Save plan");
+
+    await screen.findByText("Plan saved");
+    expect(await listPlans()).toEqual([{ ...plan, options: { segmentWidthRatio: 3 } }]);
+  });
+
+  test("a plan entered as a wedge reopens with that wedge", async () => {
+    await openCase({ plans: [buildPlan(varusLimb, image, { targetMode: "wedge", targetValue: 12.5 })] });
+
+    await pressButtons(/from the entered wedge/);
+
+    expect(await screen.findByLabelText("Wedge mm")).toHaveDisplayValue("12.5");
+  });
+
   test("leaving an edited plan asks first", async () => {
     await openPlan();
     await fillField("Target %", "55");
@@ -195,6 +216,17 @@ describe("source", () => {
     await pressButtons(/Continue from the HKA points/);
 
     expect(await screen.findByText(/^Tap medial .*condyle/)).toBeOnTheScreen();
+  });
+
+  test("leads from landmarks that describe no limb to their measurement", async () => {
+    const points = varusLimb.points.map((point) => ({ ...point, x: 5, y: 5 }));
+    await openCase({ measurements: [{ ...varusLimb, points }] });
+    await pressButtons("New plan");
+    await screen.findByText("Check the landmarks");
+
+    await pressButtons("Edit landmarks");
+
+    expect(await screen.findByRole("button", { name: "Measurement actions" })).toBeOnTheScreen();
   });
 
   test("asks for an image when the case has none", async () => {
