@@ -35,12 +35,14 @@ const SCHWAB_MISMATCH = { min: 10, max: 20, classes: SCHWAB_GRADES };
 const SCHWAB_VERTICAL_AXIS = { min: 40, max: 95, classes: SCHWAB_GRADES };
 const SCHWAB_PELVIC_TILT = { min: 20, max: 30, classes: SCHWAB_GRADES };
 
+/** Compares one decimal at every precision setting, so that a display preference changes no class. */
 function classifyValue<Class>(
   value: number,
   { min, max, classes }: { min: number; max: number; classes: readonly [Class, Class, Class] },
 ): Class {
-  if (value < min) return classes[0];
-  return value > max ? classes[2] : classes[1];
+  const roundedValue = roundToDecimals(value, 1);
+  if (roundedValue < min) return classes[0];
+  return roundedValue > max ? classes[2] : classes[1];
 }
 
 /** Attributes `finding` to the newest of `results` that has one of `valueKeys`. */
@@ -65,8 +67,8 @@ function deriveCpakTypes(results: readonly Measurement[], context: ValueContext)
     const limb = findNewestLimb(results, side);
     const { arithmeticHka, arithmeticJlo } = limb?.values ?? {};
     if (!limb || arithmeticHka === undefined || arithmeticJlo === undefined) return [];
-    const alignment = classifyValue(roundForDisplay(arithmeticHka, "deg", context), CPAK_ALIGNMENT);
-    const obliquity = classifyValue(roundForDisplay(arithmeticJlo, "deg", context), CPAK_OBLIQUITY);
+    const alignment = classifyValue(arithmeticHka, CPAK_ALIGNMENT);
+    const obliquity = classifyValue(arithmeticJlo, CPAK_OBLIQUITY);
     const text = t("findings.cpak.text", {
       type: CPAK_TYPES[obliquity][alignment],
       alignment: t(`findings.cpak.${alignment}`),
@@ -150,24 +152,21 @@ function deriveSchwabModifiers(results: readonly Measurement[], context: ValueCo
     {
       name: i18n.t("measurement:findings.lordosisMismatch"),
       value: findLordosisMismatch(results),
-      unit: "deg",
       scale: SCHWAB_MISMATCH,
     },
     {
       name: i18n.t("tools:values.sagittalVerticalAxis.short"),
       value: verticalAxisMm,
-      unit: "mm",
       scale: SCHWAB_VERTICAL_AXIS,
     },
     {
       name: i18n.t("tools:values.pelvicTilt.short"),
       value: findNewestValue(results, "pelvicTilt"),
-      unit: "deg",
       scale: SCHWAB_PELVIC_TILT,
     },
   ] as const;
-  const grades = modifiers.flatMap(({ name, value, unit, scale }) =>
-    value === null ? [] : [`${name}: ${classifyValue(roundForDisplay(value, unit, context), scale)}`],
+  const grades = modifiers.flatMap(({ name, value, scale }) =>
+    value === null ? [] : [`${name}: ${classifyValue(value, scale)}`],
   );
   if (grades.length === 0) return [];
   return attributeFinding(

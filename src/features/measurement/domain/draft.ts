@@ -1,7 +1,8 @@
 import type { CaseSide } from "../../cases/domain/case";
 import type { CaseImage } from "../../images/domain/case-image";
+import { findAnteriorDirection } from "./anterior-direction";
 import { recomputeMeasurement, type ImageGeometry } from "./compute-measurement";
-import type { AnteriorDirection, Measurement, MeasurementOptions } from "./measurement";
+import type { Measurement, MeasurementOptions, Side } from "./measurement";
 import { listResults } from "./newest-value";
 import type { ToolDefinition } from "./tool-definition";
 import type { ToolKey } from "./tool-keys";
@@ -20,6 +21,12 @@ export function hasSide(tool: ToolDefinition): boolean {
   return tool.group === "limb" || tool.group === "trauma";
 }
 
+/** Returns the side that the limb looks like: on a mirrored image, the opposite of its own. */
+export function getApparentSide({ side, options }: Measurement): Side | null {
+  if (side === null || !options.isMirrored) return side;
+  return side === "R" ? "L" : "R";
+}
+
 /** Returns a measurement without points. It inherits what the user has already said about the image. */
 export function createDraft(
   toolKey: ToolKey,
@@ -27,12 +34,11 @@ export function createDraft(
 ): Measurement {
   const tool = getTool(toolKey);
   const options: MeasurementOptions = {};
-  let anteriorDirection: AnteriorDirection | null = null;
-  for (const measurement of listResults(measurements)) {
+  const results = listResults(measurements);
+  for (const measurement of results) {
     const { isMirrored, superiorDirection } = measurement.options;
     if (isMirrored !== undefined) options.isMirrored = isMirrored;
     if (superiorDirection !== undefined) options.superiorDirection = superiorDirection;
-    anteriorDirection = measurement.anteriorDirection ?? anteriorDirection;
   }
   const draft: Measurement = {
     id,
@@ -42,7 +48,7 @@ export function createDraft(
     values: {},
     unit: tool.values[0].unit,
     side: hasSide(tool) && (caseSide === "R" || caseSide === "L") ? caseSide : null,
-    anteriorDirection: tool.needs === "anteriorDirection" ? anteriorDirection : null,
+    anteriorDirection: tool.needs === "anteriorDirection" ? findAnteriorDirection(results, image) : null,
     options,
     groupId,
     role: "own",

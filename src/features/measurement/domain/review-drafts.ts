@@ -1,12 +1,9 @@
-import { getLineVector } from "../../../core/geometry/line";
-import { getMeasurementInput, recomputeMeasurement, type ImageGeometry } from "./compute-measurement";
+import { inferAnteriorDirection } from "./anterior-direction";
+import { recomputeMeasurement, type ImageGeometry } from "./compute-measurement";
 import { findDraftIssue, type DraftIssue } from "./draft-issues";
-import { findLine, indexLandmarks } from "./landmarks";
 import type { Measurement } from "./measurement";
-import { getRightwardSign, resolveOrientation } from "./orientation";
 import { listPlacedPoints, listSteps } from "./placement";
 import { getTool } from "./tool-registry";
-import { SACRAL_PAIR } from "./tools/spine/endplates";
 
 export interface DraftReview {
   /** The drafts with the values that may be shown so far. These are the records to save. */
@@ -23,25 +20,20 @@ const VALUE_HIDING_ISSUES: readonly DraftIssue["key"][] = [
 ];
 
 /** In a guided pass the S1 corners show which way the patient faces, so the user is not asked. */
-function inferAnteriorDirection(
+function applyPassDirection(
   draft: Measurement,
   drafts: readonly Measurement[],
   image: ImageGeometry,
 ): Measurement {
   if (getTool(draft.tool).needs !== "anteriorDirection") return draft;
-  const endplate = findLine(indexLandmarks(drafts.flatMap(({ points }) => points)), SACRAL_PAIR);
-  if (endplate === null) return draft;
-  const { down } = resolveOrientation(getMeasurementInput(draft, image));
-  return {
-    ...draft,
-    anteriorDirection: getRightwardSign(getLineVector(endplate), down) === 1 ? "right" : "left",
-  };
+  const [anteriorDirection] = drafts.flatMap((passDraft) => inferAnteriorDirection(passDraft, image) ?? []);
+  return anteriorDirection ? { ...draft, anteriorDirection } : draft;
 }
 
 /** Computes and checks the draft of one tool, or the drafts of a guided pass. */
 export function reviewDrafts(drafts: readonly Measurement[], image: ImageGeometry): DraftReview {
   const reviews = drafts.map((draft) => {
-    const measurement = recomputeMeasurement(inferAnteriorDirection(draft, drafts, image), image);
+    const measurement = recomputeMeasurement(applyPassDirection(draft, drafts, image), image);
     const issue = findDraftIssue(measurement, image);
     const hidesValues = issue !== null && VALUE_HIDING_ISSUES.includes(issue.key);
     return { measurement: hidesValues ? { ...measurement, values: {} } : measurement, issue };

@@ -73,6 +73,8 @@ export interface ToolDefinition {
   distinctPairs?: readonly LandmarkPair[];
   /** The input without which the sign of a value is unknown. */
   needs?: "side" | "anteriorDirection";
+  /** On a lateral view: a posterior landmark, then an anterior one. They show which way the patient faces. */
+  anteriorPair?: LandmarkPair;
   /** Whether the tool offers end vertebrae and the supplement. */
   isSpinalCurve?: boolean;
   sideCheck?: SideCheck;

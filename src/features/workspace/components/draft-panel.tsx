@@ -4,6 +4,8 @@ import { Banner } from "../../../components/banner";
 import { STEP_DRAWING_SIZE, StepPrompt } from "../../canvas/components/step-prompt";
 import { ToolDrawing } from "../../measurement/components/drawings/tool-drawing";
 import { IssueBanner } from "../../measurement/components/issue-banner";
+import { findAnteriorDirection } from "../../measurement/domain/anterior-direction";
+import { getApparentSide } from "../../measurement/domain/draft";
 import { describeStep } from "../../measurement/domain/measurement-text";
 import { listPlacedPoints, listSteps, type PlacementStep } from "../../measurement/domain/placement";
 import { reviewDrafts } from "../../measurement/domain/review-drafts";
@@ -16,6 +18,8 @@ import { OrientationQuestion } from "./orientation-question";
 
 function LandmarkPrompt({ drafts, step }: { drafts: Drafts; step: PlacementStep }): ReactElement {
   const { i18n } = useTranslation();
+  const { image, measurements } = useImageRecords();
+  const draft = drafts[step.draftIndex];
   const { prompt, definition } = describeStep(step, i18n);
   return (
     <StepPrompt
@@ -27,8 +31,8 @@ function LandmarkPrompt({ drafts, step }: { drafts: Drafts; step: PlacementStep 
         <ToolDrawing
           tool={step.tool}
           activeLandmark={step.landmark}
-          side={drafts[step.draftIndex]?.side}
-          anteriorDirection={drafts.find((draft) => draft.anteriorDirection)?.anteriorDirection}
+          side={draft && getApparentSide(draft)}
+          anteriorDirection={findAnteriorDirection([...measurements, ...drafts], image)}
           size={STEP_DRAWING_SIZE}
         />
       }

@@ -76,6 +76,17 @@ describe("inputs", () => {
   });
 });
 
+test("mearyAngle is unchanged when both axes are tapped from the toe", () => {
+  const foot = TOOL_COORDINATES.mearyAngle;
+  const reversedFoot = {
+    talusProximal: foot.talusDistal,
+    talusDistal: foot.talusProximal,
+    metatarsalProximal: foot.metatarsalDistal,
+    metatarsalDistal: foot.metatarsalProximal,
+  };
+  expect(measureCoordinates("mearyAngle", reversedFoot)).toEqual(measureCoordinates("mearyAngle", foot));
+});
+
 describe("cobbAngle", () => {
   const createEndplate = (start, tiltDeg, slide = 0) => [
     getPolarPosition(start, tiltDeg, slide),

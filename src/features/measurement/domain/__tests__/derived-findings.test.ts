@@ -1,6 +1,7 @@
 import { buildMeasurement } from "../../../../../dev/seed/measurement-builders";
 import { buildCase, buildImage } from "../../../../../dev/seed/record-builders";
 import { createTestValueContext } from "../../../../../dev/testing/create-test-value-context";
+import { createFormatter } from "../../../../core/i18n/formatter";
 import { listDerivedFindings } from "../derived-findings";
 
 const image = buildImage(buildCase(), { pxPerMm: 2.5 });
@@ -67,6 +68,13 @@ test.each([
     expect(findText("cpakR", [limb])).toContain(`Type ${expected}:`);
   },
 );
+
+test("the CPAK type does not depend on the angle precision", () => {
+  const limb = buildMeasurement(image, {
+    values: { arithmeticHka: -2.4, arithmeticJlo: 176.6, limbLength: 800 },
+  });
+  expect(findText("cpakR", [limb], { formatter: createFormatter("en-GB", 0) })).toContain("Type I:");
+});
 
 describe("leg length difference", () => {
   const limbs = [

@@ -2,7 +2,7 @@ import { buildMeasurement, buildPoints } from "../../../../../dev/seed/measureme
 import { buildCase, buildImage, createSeedId, SEED_INSTANT } from "../../../../../dev/seed/record-builders";
 import { TOOL_COORDINATES } from "../../../../../dev/seed/tool-coordinates";
 import { rotateVector } from "../../../../core/geometry/angle";
-import { createDraft } from "../draft";
+import { createDraft, getApparentSide } from "../draft";
 import { GUIDED_PASSES } from "../guided-passes";
 import { indexLandmarks } from "../landmarks";
 import { applyDraftChange, listPlacedPoints, listSteps, setPlacedPoints } from "../placement";
@@ -149,6 +149,10 @@ describe("side", () => {
     });
   });
 
+  test("appears as the other side on a mirrored image", () => {
+    expect(getApparentSide(buildDraft("hka", {}, { options: { isMirrored: true } }))).toBe("L");
+  });
+
   test("is read as mirrored on an image that the user has confirmed as mirrored", () => {
     const measurements = [buildDraft("coronalLimb", {}, { options: { isMirrored: true } })];
     expect(createEmptyDraft("hka", { measurements }).options.isMirrored).toBe(true);
@@ -177,6 +181,11 @@ describe.each([
       Object.values(buildDraft(tool).values).map((value) => expect.closeTo(value)),
     );
   });
+});
+
+test("SVA takes its anterior direction from the S1 corners of an earlier measurement", () => {
+  const measurements = [buildDraft("pelvicParameters")];
+  expect(createEmptyDraft("sagittalVerticalAxis", { measurements }).anteriorDirection).toBe("right");
 });
 
 test("asks which way is up when the spine is upside down", () => {

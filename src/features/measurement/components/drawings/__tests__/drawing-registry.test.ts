@@ -42,6 +42,15 @@ test.each(TOOL_KEYS)("%s measures its own drawing as normal, or as the intended 
   expect(listAbnormalValues(toolKey)).toEqual(DEFORMITIES[toolKey] ?? []);
 });
 
+test.each(TOOL_KEYS.filter((toolKey) => getTool(toolKey).anteriorPair))(
+  "the drawing of %s has its anterior landmark on the right",
+  (toolKey) => {
+    const [posteriorKey, anteriorKey] = getTool(toolKey).anteriorPair!;
+    const { landmarks } = DRAWINGS[toolKey];
+    expect(landmarks[anteriorKey]!.x).toBeGreaterThan(landmarks[posteriorKey]!.x);
+  },
+);
+
 test.each(Object.entries(DRAWINGS))(
   "each prompt of %s shows its landmark clear of the edge",
   (_key, drawing) => {

@@ -20,6 +20,7 @@ export const tibialSlope: ToolDefinition = {
   view: "kneeLateral",
   landmarks: value.landmarks,
   values: [value],
+  anteriorPair: ["plateauPosterior", "plateauAnterior"],
   segments: [
     { ...SHAFT_SEGMENT, color: DISTAL_COLOR },
     { ends: ["plateauAnterior", "plateauPosterior"], color: DISTAL_COLOR, overhang: 0.15 },

@@ -38,6 +38,7 @@ export const lumbarLordosis: ToolDefinition = {
   landmarks: value.landmarks,
   values: [value],
   segments: defineEndplateSegments(endplates),
+  anteriorPair: endplates.upper,
   endplates,
   uprightCheck: { line: ["l1Posterior", "s1Posterior"], expected: "vertical" },
 };

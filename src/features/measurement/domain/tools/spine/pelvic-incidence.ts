@@ -13,6 +13,7 @@ import { PELVIC_LANDMARKS, PELVIC_TOOL, resolvePelvis } from "./pelvis";
 export const pelvicIncidenceValue = defineValue({
   key: "pelvicIncidence",
   unit: "deg",
+  directions: { negative: "reversed" },
   landmarks: PELVIC_LANDMARKS,
   evaluate: (points, orientation) => {
     const { endplate, pelvicAxis, anteriorSign, shapes } = resolvePelvis(points, orientation);

@@ -37,6 +37,7 @@ export const PELVIC_TOOL: Omit<ToolDefinition, "key" | "values"> = {
   view: "lumbosacralLateral",
   landmarks: [...PELVIC_LANDMARKS, "secondFemoralHeadCenter"],
   promptKeys: { femoralHeadCenter: "hipAxis" },
+  anteriorPair: SACRAL_ENDPLATE.ends,
   segments: [SACRAL_ENDPLATE],
   distinctPairs: [
     ["s1Posterior", "femoralHeadCenter"],

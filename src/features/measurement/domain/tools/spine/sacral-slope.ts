@@ -6,6 +6,7 @@ import { SACRAL_ENDPLATE } from "./endplates";
 export const sacralSlopeValue = defineValue({
   key: "sacralSlope",
   unit: "deg",
+  directions: { negative: "reversed" },
   landmarks: ["s1Posterior", "s1Anterior"],
   evaluate: ({ s1Posterior, s1Anterior }, { down }) =>
     constructTilt(createLine(s1Posterior, s1Anterior), down),
@@ -17,5 +18,6 @@ export const sacralSlope: ToolDefinition = {
   view: "lumbosacralLateral",
   landmarks: sacralSlopeValue.landmarks,
   values: [sacralSlopeValue],
+  anteriorPair: SACRAL_ENDPLATE.ends,
   segments: [SACRAL_ENDPLATE],
 };

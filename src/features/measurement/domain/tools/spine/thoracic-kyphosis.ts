@@ -25,6 +25,7 @@ export const thoracicKyphosis: ToolDefinition = {
   landmarks: value.landmarks,
   values: [value],
   segments: defineEndplateSegments(endplates),
+  anteriorPair: endplates.upper,
   endplates,
   uprightCheck: { line: ["t4Posterior", "t12Posterior"], expected: "vertical" },
 };

@@ -27,6 +27,7 @@ export const bohlerAngle: ToolDefinition = {
   view: "calcaneusLateral",
   landmarks: value.landmarks,
   values: [value],
+  anteriorPair: ["posteriorFacet", "anteriorProcess"],
   segments: [
     { ends: ["anteriorProcess", "posteriorFacet"], color: PROXIMAL_COLOR },
     { ends: ["posteriorFacet", "tuberosity"], color: DISTAL_COLOR },

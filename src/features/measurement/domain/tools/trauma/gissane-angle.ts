@@ -16,6 +16,7 @@ export const gissaneAngle: ToolDefinition = {
   view: "calcaneusLateral",
   landmarks: value.landmarks,
   values: [value],
+  anteriorPair: ["posteriorFacet", "sulcus"],
   segments: [
     { ends: ["posteriorFacet", "sulcus"], color: PROXIMAL_COLOR },
     { ends: ["sulcus", "anteriorProcess"], color: DISTAL_COLOR },

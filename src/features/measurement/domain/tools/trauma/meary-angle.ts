@@ -1,8 +1,14 @@
-import { createLine, getSpanningSegment } from "../../../../../core/geometry/line";
-import { computeDistance, getVector } from "../../../../../core/geometry/point";
+import {
+  computeLineLength,
+  getLineVector,
+  getSpanningSegment,
+  reverseLine,
+} from "../../../../../core/geometry/line";
+import { getMidpoint } from "../../../../../core/geometry/point";
 import { addShapes, buildSolidLine, constructAngle, DISTAL_COLOR, PROXIMAL_COLOR } from "../../constructions";
 import { getRightwardSign } from "../../orientation";
 import { defineValue, type LandmarkPair, type ToolDefinition } from "../../tool-definition";
+import { getAxisTowardJoint } from "../shaft";
 
 const METATARSAL_PAIR: LandmarkPair = ["metatarsalProximal", "metatarsalDistal"];
 
@@ -13,14 +19,22 @@ const value = defineValue({
   reference: { range: { min: -4, max: 4 }, gauge: { min: -30, max: 30, step: 10 } },
   landmarks: ["talusProximal", "talusDistal", "metatarsalProximal", "metatarsalDistal"],
   evaluate: ({ talusProximal, talusDistal, metatarsalProximal, metatarsalDistal }, { down }) => {
-    const talarAxis = createLine(talusProximal, talusDistal);
+    // Each bone directs the other: with both pairs tapped from the toe, cavus would otherwise read as planus.
+    const talarAxis = getAxisTowardJoint(
+      talusProximal,
+      talusDistal,
+      getMidpoint(metatarsalProximal, metatarsalDistal),
+    );
+    const metatarsalAxis = reverseLine(
+      getAxisTowardJoint(metatarsalDistal, metatarsalProximal, talarAxis.start),
+    );
     const angle = constructAngle({
       from: talarAxis,
-      to: createLine(metatarsalProximal, metatarsalDistal),
-      clockwiseSign: getRightwardSign(getVector(metatarsalProximal, metatarsalDistal), down),
-      armLength: computeDistance(metatarsalProximal, metatarsalDistal),
+      to: metatarsalAxis,
+      clockwiseSign: getRightwardSign(getLineVector(metatarsalAxis), down),
+      armLength: computeLineLength(metatarsalAxis),
     });
-    const continuedAxis = getSpanningSegment(talarAxis, [talusDistal, metatarsalProximal]);
+    const continuedAxis = getSpanningSegment(talarAxis, [talarAxis.end, metatarsalAxis.start]);
     return addShapes(angle, buildSolidLine(continuedAxis, PROXIMAL_COLOR));
   },
 });
@@ -31,6 +45,7 @@ export const mearyAngle: ToolDefinition = {
   view: "footLateral",
   landmarks: value.landmarks,
   values: [value],
+  anteriorPair: ["talusProximal", "talusDistal"],
   segments: [
     { ends: ["talusProximal", "talusDistal"], color: PROXIMAL_COLOR },
     { ends: METATARSAL_PAIR, color: DISTAL_COLOR },

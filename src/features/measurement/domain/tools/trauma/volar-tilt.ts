@@ -19,5 +19,6 @@ export const volarTilt: ToolDefinition = {
   view: "wristLateral",
   landmarks: value.landmarks,
   values: [value],
+  anteriorPair: ["dorsalRim", "volarRim"],
   segments: [SHAFT_SEGMENT, { ends: ["dorsalRim", "volarRim"], color: DISTAL_COLOR, overhang: 0.15 }],
 };
