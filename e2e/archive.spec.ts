@@ -41,3 +41,13 @@ test("reports full storage during a backup", async ({ app }) => {
 
   await expect(app.getText("There is not enough storage to prepare the backup")).toBeVisible();
 });
+
+test("erasing a library from the recovery options restarts on an empty list", async ({ app }) => {
+  await app.startApp({ path: "/recovery", ...buildCompleteCase() });
+
+  await app.tapButton("Start an empty library");
+  await app.tapButton("Erase library");
+
+  await expect(app.getText("No cases yet")).toBeVisible();
+  expect(await app.listFiles("images")).toEqual([]);
+});

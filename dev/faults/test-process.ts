@@ -53,3 +53,11 @@ export async function launchProcess(library: TestLibrary, injector?: FaultInject
     },
   };
 }
+
+/** Opens the files of `library` together with another database. */
+export function launchWithDatabase(
+  library: TestLibrary,
+  database: AppServices["database"],
+): Promise<TestProcess> {
+  return launchProcess({ ...library, storageServices: { ...library.storageServices, database } });
+}

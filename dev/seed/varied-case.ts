@@ -20,7 +20,10 @@ const BALL_CALIBRATION: Calibration = {
 };
 const VERTICAL_LINE = { start: { x: 100, y: 100 }, end: { x: 130, y: 900 } };
 
-/** A complete case that also has every form of calibration and annotation, a vertical and reference values. */
+/**
+ * A complete case that also has every form of calibration and annotation, a vertical and reference values.
+ * The files in dev/fixtures hold this case, and their tests compare them with it.
+ */
 export function buildVariedCase(): Required<SeedRecords> {
   const records = buildCompleteCase();
   const caseRecord = records.cases[0] as Case;

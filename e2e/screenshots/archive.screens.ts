@@ -29,3 +29,14 @@ for (const [name, version] of Object.entries({ damaged: 0, newer: 999 })) {
     await captureScreen(page, `recovery-${name}`);
   });
 }
+
+test("recovery from a damaged case", async ({ app, page }) => {
+  await app.startApp(buildCompleteCase());
+  await app.selectRows("UPDATE images SET redactions = 'damaged'");
+  await app.getButton(/^Right knee HTO/).click();
+  await app.getButton("Recovery options").waitFor();
+  await captureScreen(page, "recovery-damaged-case");
+  await app.tapButton("Recovery options");
+  await app.getButton("Back up readable cases").waitFor();
+  await captureScreen(page, "recovery-options");
+});

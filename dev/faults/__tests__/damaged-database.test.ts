@@ -15,14 +15,13 @@ import {
   PAGE_BYTE_COUNT,
   readDatabaseBytes,
 } from "../database-files";
-import { launchProcess } from "../test-process";
+import { launchWithDatabase } from "../test-process";
 
 const records = buildCompleteCase();
 
 afterAll(deleteDatabaseFiles);
 
-const launchWithDatabase = (library, database) =>
-  launchProcess({ ...library, storageServices: { ...library.storageServices, database } });
+const clearCellCount = (page) => page.fill(0, 3, 5);
 const runBackup = (app) => backUpLibrary(app, app.services, { onProgress: () => undefined });
 
 test("whichever page is lost, no file is deleted and either recovery or a backup is possible", async () => {
@@ -46,7 +45,6 @@ test("whichever page is lost, no file is deleted and either recovery or a backup
 
 test("an index that has silently lost its entries causes no image to be deleted", async () => {
   const library = await createTestLibrary(records);
-  const clearCellCount = (page) => page.fill(0, 3, 5);
   const database = await createDamagedDatabase(library.database, "sqlite_autoindex_images_2", clearCellCount);
 
   await launchWithDatabase(library, database);
@@ -76,6 +74,15 @@ test.each(["casesByUpdate", "settings", "drafts"])(
     expect(await runBackup(app)).toMatchObject({ caseCount: 1, unreadableCaseCount: 0 });
   },
 );
+
+test("a backup counts a case that a damaged index hides as unreadable", async () => {
+  const library = await createTestLibrary(records);
+  const database = await createDamagedDatabase(library.database, "sqlite_autoindex_cases_1", clearCellCount);
+
+  expect(await runBackup(await launchWithDatabase(library, database))).toMatchObject({
+    unreadableCaseCount: 1,
+  });
+});
 
 test("changing a preference replaces a damaged settings row", async () => {
   const { database } = await createTestLibrary();

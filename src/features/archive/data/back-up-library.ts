@@ -1,6 +1,6 @@
 import { strToU8 } from "fflate";
 import type { SqlExecutor } from "../../../core/database/sql";
-import { ignoreCorruption } from "../../../core/errors";
+import { ignoreCorruption, RecordNotFoundError } from "../../../core/errors";
 import { convertToCalendarDate } from "../../../core/i18n/calendar-date";
 import { updatePreferences } from "../../../core/preferences/preferences-repository";
 import type { AppServices } from "../../../core/services/app-services";
@@ -49,7 +49,10 @@ async function stageReadableCase(
   caseId: string,
   directory: string,
 ): Promise<StagedCase | null> {
-  const contents = await loadCaseContents(database, caseId).catch(ignoreCorruption);
+  const contents = await loadCaseContents(database, caseId).catch((error) =>
+    // A damaged index can hide a row that the table holds.
+    error instanceof RecordNotFoundError ? null : ignoreCorruption(error),
+  );
   if (contents === null) return null;
 
   const missingImageIds = new Set<string>();

@@ -13,6 +13,9 @@ import type { CaseContents } from "../../report/domain/case-contents";
 import { ArchiveError } from "./archive-error";
 import type { ArchivedImage, CaseDocument } from "./case-document";
 
+/** Far below any scale that the app stores. A length divided by a scale near 0 overflows. */
+const MIN_PX_PER_MM = 1e-9;
+
 /** Returns a function that finds one of `records` by id, and refuses the case when there is none. */
 function createResolver<Entity extends { id: string }>(records: readonly Entity[]): (id: string) => Entity {
   const recordsById = new Map(records.map((record) => [record.id, record]));
@@ -27,7 +30,9 @@ function rebuildScale({ id, calibration, pxPerMm }: ArchivedImage): number | nul
   if (calibration === null) return null;
   const isMarked = calibration.source === "line" || calibration.source === "ball";
   const scale = isMarked ? computePxPerMm(calibration) : pxPerMm;
-  if (!Number.isFinite(scale)) throw new ArchiveError("invalidCase", `invalid calibration, imageId=${id}`);
+  if (scale === null || !Number.isFinite(scale) || scale < MIN_PX_PER_MM) {
+    throw new ArchiveError("invalidCase", `invalid calibration, imageId=${id}`);
+  }
   return scale;
 }
 

@@ -12,7 +12,13 @@ export const MAX_AGE = 120;
 
 export const caseSchema = z.object({
   id: idSchema,
-  label: z.string().trim().min(1).max(MAX_LABEL_LENGTH),
+  // SQLite counts a text's length up to its first NUL character, and rejects an empty label.
+  label: z
+    .string()
+    .trim()
+    .min(1)
+    .max(MAX_LABEL_LENGTH)
+    .refine((label) => !label.startsWith("\0")),
   initials: z.string().max(MAX_INITIALS_LENGTH).nullable(),
   age: z.int().min(0).max(MAX_AGE).nullable(),
   sex: z.enum(SEXES),
