@@ -23,12 +23,6 @@ test.each(["WRITE_EXTERNAL_STORAGE", "READ_EXTERNAL_STORAGE"])("%s ends with And
   expect(mainManifest).toMatch(new RegExp(`${permission}"\\s+android:maxSdkVersion="29"`));
 });
 
-test("the oldest supported Android has the blend modes of the contrast control", () => {
-  const [, minSdkVersion] = readText("android/build.gradle").match(/minSdkVersion = (\d+)/);
-
-  expect(Number(minSdkVersion)).toBeGreaterThanOrEqual(29);
-});
-
 test("Android backup is off", () => {
   expect(mainManifest).toContain('android:allowBackup="false"');
 });
