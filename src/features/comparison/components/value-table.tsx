@@ -6,8 +6,9 @@ import { spacing } from "../../../theme/tokens";
 import type { FormattedValue } from "../../measurement/domain/format-value";
 import type { ComparisonRow } from "../domain/image-values";
 
-/** Above this font scale, a name does not fit beside its values. */
+/** Beyond these limits, a name does not fit beside its values. */
 const MAX_INLINE_FONT_SCALE = 1.3;
+const MIN_INLINE_WINDOW_WIDTH = 360;
 
 interface ValueTableProps {
   /** Heads the column of names. */
@@ -47,8 +48,8 @@ function ValueCell({ value }: { value: FormattedValue }): ReactElement {
 /** Values in columns, with the difference at the end of each row. */
 export function ValueTable({ title, columns, rows, hasFullNames }: ValueTableProps): ReactElement {
   const { divider } = usePalette();
-  const { fontScale } = useWindowDimensions();
-  const isInline = !hasFullNames && fontScale <= MAX_INLINE_FONT_SCALE;
+  const { fontScale, width } = useWindowDimensions();
+  const isInline = !hasFullNames && fontScale <= MAX_INLINE_FONT_SCALE && width >= MIN_INLINE_WINDOW_WIDTH;
   const rowStyle = [styles.row, isInline && styles.columns];
   const nameStyle = isInline && styles.cell;
   const cellsStyle = [styles.columns, isInline && { flex: columns.length }];
