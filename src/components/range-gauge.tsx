@@ -19,6 +19,9 @@ interface RangeGaugeProps {
   isOutOfRange: boolean;
 }
 
+/** Fits three characters. A phone wraps a number that is wider than its label. */
+const MIN_END_LABEL_WIDTH = 24;
+
 /** A graduated scale with the reference band and a marker. The adjacent text carries the same information. */
 export function RangeGauge({ scale, band, value, isOutOfRange }: RangeGaugeProps): ReactElement {
   const styles = useStyles();
@@ -87,6 +90,6 @@ const useStyles = createStylesHook((palette) => ({
   markerOutOfRange: { backgroundColor: palette.warning },
   labels: { flexDirection: "row" },
   label: { flex: 2, textAlign: "center" },
-  firstLabel: { flex: 1, textAlign: "left" },
-  lastLabel: { flex: 1, textAlign: "right" },
+  firstLabel: { flex: 1, minWidth: MIN_END_LABEL_WIDTH, textAlign: "left" },
+  lastLabel: { flex: 1, minWidth: MIN_END_LABEL_WIDTH, textAlign: "right" },
 }));

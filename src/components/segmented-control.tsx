@@ -7,6 +7,8 @@ import type { ChoiceProps } from "./choice";
 import { Touchable } from "./touchable";
 
 interface SegmentedControlProps<Value> extends ChoiceProps<Value> {
+  /** Keeps the control as wide as its labels. Yoga otherwise widens it to all the available space. */
+  isCompact?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -15,6 +17,7 @@ export function SegmentedControl<Value extends string | number>({
   options,
   value,
   onChange,
+  isCompact = false,
   style,
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
@@ -28,7 +31,7 @@ export function SegmentedControl<Value extends string | number>({
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={styles.touchTarget}
+            style={[styles.touchTarget, !isCompact && styles.stretched]}
           >
             <View style={[styles.segment, isSelected && styles.selected]}>
               <AppText
@@ -53,8 +56,8 @@ const useStyles = createStylesHook((palette) => ({
     backgroundColor: palette.field,
     borderRadius: radii.field,
   },
+  stretched: { flexGrow: 1 },
   touchTarget: {
-    flexGrow: 1,
     minHeight: sizes.touchTarget,
     minWidth: sizes.touchTarget,
     padding: 3,

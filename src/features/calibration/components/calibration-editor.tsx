@@ -128,6 +128,7 @@ export function CalibrationEditor({ data }: { data: GeometryEditorData<Calibrati
         activeShapes={buildCalibrationShapes(draft)}
         topLeft={
           <SegmentedControl
+            isCompact
             label={t("method")}
             options={methods.map((value) => ({ value, label: t(`${value}.name`) }))}
             value={method}

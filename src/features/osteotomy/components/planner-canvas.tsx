@@ -27,6 +27,7 @@ function ViewToggle(): ReactElement {
   const view = usePlannerState((state) => state.view);
   return (
     <SegmentedControl
+      isCompact
       label={t("views.label")}
       options={PLAN_VIEWS.map((value) => ({ value, label: t(`views.${value}`) }))}
       value={view}

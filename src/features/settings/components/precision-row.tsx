@@ -33,6 +33,7 @@ export function PrecisionRow(): ReactElement {
         </AppText>
       </View>
       <SegmentedControl
+        isCompact
         style={styles.control}
         label={t("precision.title")}
         options={options}
