@@ -1,7 +1,8 @@
 import { NavigationContainer, type LinkingOptions } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import type { ReactElement } from "react";
+import { useEffect, type ReactElement } from "react";
 import appConfig from "../../app.json";
+import { cancelDialogRequest } from "../components/modals/modal-store";
 import { palettes } from "../theme/tokens";
 import type { RouteName, RouteParams } from "./routes";
 import { ScreenLayout } from "./screen-layout";
@@ -36,6 +37,9 @@ function renderScreen<Name extends RouteName>(name: Name): ReactElement {
 }
 
 export function AppNavigator(): ReactElement {
+  // The modal store outlives the screens when Android re-creates the activity.
+  useEffect(() => cancelDialogRequest, []);
+
   return (
     <NavigationContainer linking={LINKING} documentTitle={{ formatter: () => appConfig.displayName }}>
       {/* From iOS 26 the back swipe starts anywhere by default, and would take the canvas's drags. */}

@@ -29,3 +29,9 @@ export function registerSheet(sheetId: string): () => void {
   return () =>
     useModalStore.setState(({ sheetIds }) => ({ sheetIds: sheetIds.filter((id) => id !== sheetId) }));
 }
+
+/** Answers the pending dialog, if there is one, as if the user had cancelled it. */
+export function cancelDialogRequest(): void {
+  useModalStore.getState().dialogRequest?.resolveChoice(null);
+  useModalStore.setState({ dialogRequest: null });
+}

@@ -1,4 +1,4 @@
-import { useModalStore, type DialogChoice } from "./modal-store";
+import { cancelDialogRequest, useModalStore, type DialogChoice } from "./modal-store";
 
 interface Question {
   title: string;
@@ -10,7 +10,7 @@ interface Question {
 export function requestChoice<Value extends string>(
   question: Question & { choices: readonly DialogChoice<Value>[] },
 ): Promise<Value | null> {
-  useModalStore.getState().dialogRequest?.resolveChoice(null);
+  cancelDialogRequest();
   return new Promise((resolve) => {
     const resolveChoice = (value: string | null): void => resolve(value as Value | null);
     useModalStore.setState({ dialogRequest: { ...question, resolveChoice } });
