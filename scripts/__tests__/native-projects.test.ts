@@ -1,5 +1,6 @@
 import { existsSync, readFileSync } from "node:fs";
 import appConfig from "../../app.json";
+import packageJson from "../../package.json";
 import { fonts } from "../../src/theme/tokens";
 
 const readText = (path) => readFileSync(path, "utf8");
@@ -46,4 +47,16 @@ test.each(["android/app/src/main/java/app/osteaxis/MainActivity.kt", "ios/Osteax
 test.each(Object.values(fonts))("%s is an asset and is registered on iOS", (fontName) => {
   expect(existsSync(`assets/fonts/${fontName}.ttf`)).toBe(true);
   expect(infoPlist).toContain(`<string>fonts/${fontName}.ttf</string>`);
+});
+
+test("iOS lets the navigator set the status bar", () => {
+  expect(infoPlist).toMatch(/UIViewControllerBasedStatusBarAppearance<\/key>\s*<true\/>/);
+});
+
+test.each(["RCT-Folly", "React-Codegen", "AssetsLibrary"])("the resizer's patch removes %s", (dependency) => {
+  const version = packageJson.dependencies["@bam.tech/react-native-image-resizer"];
+
+  expect(readText(`patches/@bam.tech+react-native-image-resizer+${version}.patch`)).toMatch(
+    new RegExp(`^-\\s+s\\..*${dependency}`, "m"),
+  );
 });
