@@ -5,6 +5,7 @@ import { stageCase } from "../../archive/data/stage-case";
 import { getImageEntryStem } from "../../archive/domain/case-document";
 import type { CaseImage } from "../../images/domain/case-image";
 import { buildReport } from "../../report/domain/build-report";
+import { createFigureScaler } from "../../report/domain/figure-scale";
 import { buildReportHtml } from "../../report/domain/html/build-report-html";
 import { listFigures, type Figure } from "../../report/domain/report";
 import type { ReportContext } from "../../report/domain/report-context";
@@ -36,8 +37,7 @@ type Encoding = Pick<CaptureTarget, "format" | "quality"> & { scale: number };
 
 const PNG_ENCODING: Encoding = { format: "png", quality: 1, scale: 1 };
 const ARCHIVE_ENCODING: Encoding = { format: "jpg", quality: 0.92, scale: 1 };
-/** 240 dpi. */
-const REPORT_ENCODING: Encoding = { format: "jpg", quality: 0.8, scale: 2.5 };
+const REPORT_QUALITY = 0.8;
 
 function createCaptureStep(figure: Figure, path: string, { scale, ...encoding }: Encoding): ExportStep {
   const size = { width: Math.round(figure.width * scale), height: Math.round(figure.height * scale) };
@@ -53,11 +53,15 @@ function createCaptureStep(figure: Figure, path: string, { scale, ...encoding }:
 
 function listReportSteps(context: ReportContext, { workDirectory, outputPath }: ExportPaths): ExportStep[] {
   const report = buildReport(context);
+  const figures = listFigures(report);
   const figurePaths = new Map(
-    listFigures(report).map((figure, index) => [figure, `${workDirectory}/figure-${index}.jpg`]),
+    figures.map((figure, index) => [figure, `${workDirectory}/figure-${index}.jpg`]),
   );
+  const getScale = createFigureScaler(figures);
   return [
-    ...[...figurePaths].map(([figure, path]) => createCaptureStep(figure, path, REPORT_ENCODING)),
+    ...[...figurePaths].map(([figure, path]) =>
+      createCaptureStep(figure, path, { format: "jpg", quality: REPORT_QUALITY, scale: getScale(figure) }),
+    ),
     {
       phase: "report",
       runStep: ({ pdfRenderer }) => pdfRenderer.renderPdf(buildReportHtml(report, figurePaths), outputPath),

@@ -20,6 +20,8 @@ export type ReportFigure = Figure & {
   userTexts: string[];
   /** A smaller file for the preview, which shows many figures at once. */
   previewPath?: string;
+  /** Figures of the Images section lose resolution independently of plans and charts. */
+  isGalleryImage?: boolean;
 };
 
 export interface ReportField {

@@ -27,6 +27,7 @@ function buildImageRow(images: readonly CaseImage[], context: ReportContext): Re
     caption: getImageTitle(image, context),
     userTexts: [...(image.caption ? [image.caption] : []), ...listAnnotationTexts(image, context)],
     previewPath: image.thumbPath,
+    isGalleryImage: true,
   }));
   return { kind: "figures", figures };
 }
