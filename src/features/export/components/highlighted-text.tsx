@@ -13,8 +13,8 @@ type HighlightedTextProps = ComponentProps<typeof AppText> & { children: string 
 export function HighlightedText({ children, ...textProps }: HighlightedTextProps): ReactElement {
   const styles = useStyles();
   const splitText = useContext(NearMatchContext);
-  const segments = splitText?.(children).map(({ text, isNearMatch }, index) =>
-    isNearMatch ? (
+  const segments = splitText?.(children).map(({ text, isMatch }, index) =>
+    isMatch ? (
       <Text key={index} testID="near-match" style={styles.nearMatch}>
         {text}
       </Text>

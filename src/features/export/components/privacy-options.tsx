@@ -7,20 +7,28 @@ import { ListRow } from "../../../components/list-row";
 import { MenuSheet } from "../../../components/modals/menu-sheet";
 import { RowGroup } from "../../../components/row-group";
 import { SwitchRow } from "../../../components/switch-row";
+import { joinDetails } from "../../../core/i18n/join-details";
 import { useAppNavigation } from "../../../navigation/routes";
 import { getImageTitle } from "../../report/domain/report-context";
 import type { ExportRequest } from "../domain/export-request";
 
+const MAX_EXAMPLE_COUNT = 5;
+
+function formatExamples(nearMatches: readonly string[]): string {
+  const examples = nearMatches.slice(0, MAX_EXAMPLE_COUNT);
+  return joinDetails(examples.length < nearMatches.length ? [...examples, "…"] : examples);
+}
+
 interface PrivacyOptionsProps {
   request: ExportRequest;
-  nearMatchCount: number;
+  nearMatches: readonly string[];
   onAnonymizedChange: (isAnonymized: boolean) => void;
   isDisabled: boolean;
 }
 
 export function PrivacyOptions({
   request,
-  nearMatchCount,
+  nearMatches,
   onAnonymizedChange,
   isDisabled,
 }: PrivacyOptionsProps): ReactElement {
@@ -57,7 +65,12 @@ export function PrivacyOptions({
         )}
       </RowGroup>
       {!isAnonymized && <Banner tone="warning" message={t("anonymize.off")} />}
-      {nearMatchCount > 0 && <Banner tone="warning" message={t("nearMatches", { count: nearMatchCount })} />}
+      {nearMatches.length > 0 && (
+        <Banner
+          tone="warning"
+          message={t("nearMatches", { count: nearMatches.length, examples: formatExamples(nearMatches) })}
+        />
+      )}
       <MenuSheet
         title={t("hideArea")}
         items={imageItems}

@@ -33,9 +33,8 @@ export function buildPreviewBlocks(request: ExportRequest): ReportBlock[] {
   return request.format === "pdf" ? reportBlocks : [...buildArchiveBlocks(request.context), ...reportBlocks];
 }
 
-export function countNearMatches(blocks: readonly ReportBlock[], splitText: TextSplitter): number {
-  return blocks
-    .flatMap(listUserTexts)
-    .flatMap(splitText)
-    .filter((segment) => segment.isNearMatch).length;
+/** Returns each distinct near match once. */
+export function listNearMatches(blocks: readonly ReportBlock[], splitText: TextSplitter): string[] {
+  const segments = blocks.flatMap(listUserTexts).flatMap(splitText);
+  return [...new Set(segments.filter(({ isMatch }) => isMatch).map(({ text }) => text))];
 }

@@ -21,7 +21,7 @@ import { NearMatchContext } from "../components/highlighted-text";
 import { PicturePicker } from "../components/picture-picker";
 import { PrivacyOptions } from "../components/privacy-options";
 import { getExportFileName } from "../domain/export-request";
-import { buildPreviewBlocks, countNearMatches } from "../domain/preview-blocks";
+import { buildPreviewBlocks, listNearMatches } from "../domain/preview-blocks";
 import { useExport } from "../hooks/use-export";
 import { useExportOptions } from "../hooks/use-export-options";
 
@@ -42,7 +42,7 @@ function LoadedExportScreen({ storedContents, initialPictureId }: LoadedExportSc
   const preview = useMemo(() => {
     const blocks = buildPreviewBlocks(request);
     const splitText = request.context.isAnonymized ? createNearMatchSplitter(caseRecord) : null;
-    return { blocks, splitText, nearMatchCount: splitText ? countNearMatches(blocks, splitText) : 0 };
+    return { blocks, splitText, nearMatches: splitText ? listNearMatches(blocks, splitText) : [] };
   }, [request, caseRecord]);
 
   // The options are locked during an export, so that they always describe the file that leaves.
@@ -65,7 +65,7 @@ function LoadedExportScreen({ storedContents, initialPictureId }: LoadedExportSc
       )}
       <PrivacyOptions
         request={request}
-        nearMatchCount={preview.nearMatchCount}
+        nearMatches={preview.nearMatches}
         onAnonymizedChange={setIsAnonymized}
         isDisabled={isExporting}
       />

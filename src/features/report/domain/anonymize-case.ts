@@ -1,6 +1,6 @@
 import { MAX_TEXT_LENGTH } from "../../../core/field-schemas";
 import { MAX_LABEL_LENGTH } from "../../cases/domain/case";
-import { createTextAnonymizer, PLACEHOLDER } from "./anonymize-text";
+import { createTextAnonymizer, PLACEHOLDER, type PatientIdentifiers, type TextKind } from "./anonymize-text";
 import type { CaseContents } from "./case-contents";
 
 /** `PLACEHOLDER` can be longer than what it replaces. A bare ellipsis cannot, so no text is cut off. */
@@ -8,35 +8,45 @@ function fitLength(text: string, maxLength: number): string {
   return text.length <= maxLength ? text : text.replaceAll(PLACEHOLDER, "…");
 }
 
+function createFieldAnonymizer(
+  identifiers: PatientIdentifiers,
+  textKind: TextKind,
+): <Text extends string | null>(text: Text) => Text | string {
+  const anonymizeText = createTextAnonymizer(identifiers, textKind);
+  return (text) => text && fitLength(anonymizeText(text), MAX_TEXT_LENGTH);
+}
+
 /** Returns a copy of `contents` without the initials and the age, in their fields or in any text. */
 export function anonymizeCase(contents: CaseContents): CaseContents {
-  const { caseRecord, findings } = contents;
+  const { caseRecord, findings, images, measurements, annotations, plans, followUps } = contents;
   const anonymizeLabel = createTextAnonymizer(caseRecord, "label");
-  const anonymizeProse = createTextAnonymizer(caseRecord, "prose");
-
-  function anonymizeFields<Key extends string, Fields extends Record<Key, string | null>>(
-    record: Fields,
-    ...keys: Key[]
-  ): Fields {
-    const entries = keys.map((key) => {
-      const text: string | null = record[key];
-      return [key, text && fitLength(anonymizeProse(text), MAX_TEXT_LENGTH)];
-    });
-    return { ...record, ...Object.fromEntries(entries) };
-  }
-
+  const anonymizeProse = createFieldAnonymizer(caseRecord, "prose");
+  const anonymizeInterval = createFieldAnonymizer(caseRecord, "interval");
   return {
     caseRecord: {
-      ...anonymizeFields(caseRecord, "diagnosis", "notes"),
+      ...caseRecord,
       label: fitLength(anonymizeLabel(caseRecord.label), MAX_LABEL_LENGTH),
       initials: null,
       age: null,
+      diagnosis: anonymizeProse(caseRecord.diagnosis),
+      notes: anonymizeProse(caseRecord.notes),
     },
-    findings: findings && anonymizeFields(findings, "text", "implants"),
-    images: contents.images.map((image) => anonymizeFields(image, "caption")),
-    measurements: contents.measurements.map((measurement) => anonymizeFields(measurement, "note")),
-    annotations: contents.annotations.map((annotation) => anonymizeFields(annotation, "text")),
-    plans: contents.plans,
-    followUps: contents.followUps.map((followUp) => anonymizeFields(followUp, "intervalLabel", "outcome")),
+    findings: findings && {
+      ...findings,
+      text: anonymizeProse(findings.text),
+      implants: anonymizeProse(findings.implants),
+    },
+    images: images.map((image) => ({ ...image, caption: anonymizeProse(image.caption) })),
+    measurements: measurements.map((measurement) => ({
+      ...measurement,
+      note: anonymizeProse(measurement.note),
+    })),
+    annotations: annotations.map((annotation) => ({ ...annotation, text: anonymizeProse(annotation.text) })),
+    plans,
+    followUps: followUps.map((followUp) => ({
+      ...followUp,
+      intervalLabel: anonymizeInterval(followUp.intervalLabel),
+      outcome: anonymizeProse(followUp.outcome),
+    })),
   };
 }

@@ -1,97 +1,116 @@
 import type { Case } from "../../cases/domain/case";
 import {
+  AGE_IN_WORDS_PATTERN,
   ANY_AGE,
-  buildAgeAfterInitialsPattern,
+  ANY_AGE_OVER_MAX_DURATION,
+  buildAgeAfterPlaceholderPattern,
   buildAgeBesideWordPattern,
-  buildAgeInYearsPattern,
   buildAgeWithSexPattern,
   buildBareAgePattern,
+  buildExplicitAgePattern,
+  buildNonDurationYearsPattern,
+  buildYearsPattern,
+  INTERVAL_PATTERN,
+  MAX_DURATION,
+} from "./patterns/age-patterns";
+import {
+  ANY_TITLED_NAME_PATTERN,
+  buildFullNamePattern,
   buildInitialsPattern,
-} from "./identifier-patterns";
+  buildTitledNamePattern,
+  excludeClinicalAbbreviations,
+} from "./patterns/name-patterns";
+import { LABELED_IDENTIFIER_PATTERNS, POSSIBLE_IDENTIFIER_PATTERNS } from "./patterns/record-patterns";
+import { splitText, type TextSegment } from "./split-text";
 
 export const PLACEHOLDER = "[…]";
 
 export type PatientIdentifiers = Pick<Case, "initials" | "age">;
-
-interface TextSegment {
-  text: string;
-  isNearMatch: boolean;
-}
-
 export type TextSplitter = (text: string) => TextSegment[];
 
-function listInitialsPatterns(initials: string | null, ignoresCase: boolean): RegExp[] {
-  const letters = initials?.normalize("NFC").match(new RegExp(String.raw`[\p{L}\p{N}]\p{M}*`, "gu"));
-  if (!letters) return [];
-  if (ignoresCase) return [new RegExp(buildInitialsPattern(letters, false), "giu")];
+/** In a label, lower-case initials and a bare number match too. An interval can be a bare duration. */
+export type TextKind = "label" | "prose" | "interval";
 
-  const spellings = [letters.map((letter) => letter.toUpperCase())];
-  // "JvdB" is no ordinary word, whereas "No" and "no" are.
-  if (letters.slice(1).some((letter) => letter !== letter.toLowerCase())) spellings.push(letters);
-  return spellings.map((spelling) => new RegExp(buildInitialsPattern(spelling, true), "gu"));
+const compileCaseSensitive = (source: string): RegExp => new RegExp(source, "gu");
+const compileCaseInsensitive = (source: string): RegExp => new RegExp(source, "giu");
+
+function listLetters(initials: string | null): string[] {
+  return initials?.normalize("NFC").match(compileCaseSensitive(String.raw`[\p{L}\p{N}]\p{M}*`)) ?? [];
 }
 
-function listAgePatterns(age: string, ignoresCase: boolean): RegExp[] {
+function listNamePatterns(initials: string | null, textKind: TextKind): RegExp[] {
+  const letters = listLetters(initials);
+  if (letters.length === 0) return [];
+  const capitals = letters.map((letter) => letter.toUpperCase());
+  // "JvdB" is no ordinary word, whereas "No" and "no" are.
+  const hasInnerCapital = letters.slice(1).some((letter) => letter !== letter.toLowerCase());
+  const patterns = (hasInnerCapital ? [capitals, letters] : [capitals])
+    .map((spelling) => excludeClinicalAbbreviations(buildInitialsPattern(spelling, true)))
+    .concat(buildTitledNamePattern(capitals))
+    .map(compileCaseSensitive);
+  if (textKind === "label") {
+    patterns.push(compileCaseInsensitive(buildInitialsPattern(letters, false)));
+  }
+  return patterns;
+}
+
+function listAgePatterns(age: number | null, textKind: TextKind): RegExp[] {
+  if (age === null) return [];
+  const digits = String(age);
+  const isLabel = textKind === "label";
+  const mayBeDuration = age <= MAX_DURATION && !isLabel;
   return [
-    new RegExp(buildAgeInYearsPattern(age), "giu"),
-    new RegExp(buildAgeWithSexPattern(age), ignoresCase ? "giu" : "gu"),
-    new RegExp(buildAgeBesideWordPattern(age), "giu"),
+    compileCaseInsensitive(buildExplicitAgePattern(digits)),
+    compileCaseInsensitive(mayBeDuration ? buildNonDurationYearsPattern(digits) : buildYearsPattern(digits)),
+    compileCaseInsensitive(buildAgeBesideWordPattern(digits)),
+    (isLabel ? compileCaseInsensitive : compileCaseSensitive)(buildAgeWithSexPattern(digits)),
   ];
 }
 
-/**
- * Returns a function that replaces the initials and the age with `PLACEHOLDER`.
- * A label is not prose, so there lower-case initials and a bare number match too.
- */
+function replaceMatches(text: string, patterns: readonly RegExp[]): string {
+  return splitText(text.normalize("NFC"), patterns)
+    .map((segment) => (segment.isMatch ? PLACEHOLDER : segment.text))
+    .join("");
+}
+
+/** Returns a function that replaces the initials, the age and labeled identifiers with `PLACEHOLDER`. */
 export function createTextAnonymizer(
   { initials, age }: PatientIdentifiers,
-  textKind: "label" | "prose",
+  textKind: TextKind,
 ): (text: string) => string {
-  const isLabel = textKind === "label";
-  const initialsPatterns = [
-    ...listInitialsPatterns(initials, false),
-    ...(isLabel ? listInitialsPatterns(initials, true) : []),
+  const patterns = [
+    ...listNamePatterns(initials, textKind),
+    ...listAgePatterns(age, textKind),
+    ...LABELED_IDENTIFIER_PATTERNS.map(compileCaseInsensitive),
   ];
-  const buildRemainingAgePattern = isLabel ? buildBareAgePattern : buildAgeAfterInitialsPattern;
-  // The age goes first: initials such as "F" or "YO" would otherwise take the suffix that identifies it.
-  const patterns =
-    age === null
-      ? initialsPatterns
-      : [
-          ...listAgePatterns(String(age), isLabel),
-          ...initialsPatterns,
-          new RegExp(buildRemainingAgePattern(String(age)), "giu"),
-        ];
+  if (age === null) return (text) => replaceMatches(text, patterns);
+
+  const buildRemainingAgePattern =
+    textKind === "label" ? buildBareAgePattern : buildAgeAfterPlaceholderPattern;
+  const remainingAgePattern = compileCaseInsensitive(buildRemainingAgePattern(String(age)));
+  const isDuration = (text: string): boolean =>
+    textKind === "interval" && age <= MAX_DURATION && compileCaseInsensitive(INTERVAL_PATTERN).test(text);
   return (text) =>
-    patterns.reduce((result, pattern) => result.replace(pattern, PLACEHOLDER), text.normalize("NFC"));
+    isDuration(text) ? text : replaceMatches(text, patterns).replace(remainingAgePattern, PLACEHOLDER);
 }
 
-/**
- * Returns a function that splits anonymized text around what may still identify the patient:
- * the initials in another letter case, the age as a bare number, and any other age.
- */
+/** Returns a function that splits anonymized text around what may still identify the patient. */
 export function createNearMatchSplitter({ initials, age }: PatientIdentifiers): TextSplitter {
+  const capitals = listLetters(initials).map((letter) => letter.toUpperCase());
   const patterns = [
-    ...listInitialsPatterns(initials, true),
-    ...listAgePatterns(ANY_AGE, false),
-    ...(age === null ? [] : [new RegExp(buildBareAgePattern(String(age)), "giu")]),
+    compileCaseInsensitive(buildExplicitAgePattern(ANY_AGE)),
+    compileCaseInsensitive(buildAgeBesideWordPattern(ANY_AGE)),
+    compileCaseInsensitive(buildYearsPattern(ANY_AGE_OVER_MAX_DURATION)),
+    compileCaseSensitive(buildAgeWithSexPattern(ANY_AGE_OVER_MAX_DURATION)),
+    compileCaseInsensitive(AGE_IN_WORDS_PATTERN),
+    compileCaseSensitive(ANY_TITLED_NAME_PATTERN),
+    ...POSSIBLE_IDENTIFIER_PATTERNS.map(compileCaseSensitive),
   ];
-  return (text) => {
-    const matches = patterns
-      .flatMap((pattern) => [...text.matchAll(pattern)])
-      .sort((first, second) => first.index - second.index);
-    const segments: TextSegment[] = [];
-    let offset = 0;
-    for (const match of matches) {
-      if (match.index < offset) continue;
-      segments.push(
-        { text: text.slice(offset, match.index), isNearMatch: false },
-        { text: match[0], isNearMatch: true },
-      );
-      offset = match.index + match[0].length;
-    }
-    return [...segments, { text: text.slice(offset), isNearMatch: false }].filter(
-      (segment) => segment.text !== "",
-    );
-  };
+  if (age !== null) patterns.push(compileCaseInsensitive(buildBareAgePattern(String(age))));
+  if (capitals.length > 0) patterns.push(compileCaseInsensitive(buildInitialsPattern(capitals, false)));
+  if (capitals.length > 1) {
+    const reversedInitialsPattern = buildInitialsPattern([...capitals].reverse(), false);
+    patterns.push(...[buildFullNamePattern(capitals), reversedInitialsPattern].map(compileCaseSensitive));
+  }
+  return (text) => splitText(text, patterns);
 }

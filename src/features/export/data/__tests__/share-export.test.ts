@@ -5,6 +5,7 @@ import { createExportStandIns } from "../../../../../dev/stand-ins/export/create
 import { createTestReportContext } from "../../../../../dev/testing/create-test-report-context";
 import { createTestStorage } from "../../../../../dev/testing/create-test-storage";
 import { loadCaseContents } from "../../../report/data/load-case-contents";
+import { deleteAllData } from "../../../settings/data/delete-all-data";
 import { listPictureOptions, type ExportFormat } from "../../domain/export-request";
 import { shareExport } from "../share-export";
 
@@ -13,7 +14,8 @@ const IMAGE_SIZE = { width: 1000, height: 2400 };
 
 async function prepareExport(format: ExportFormat, { isAnonymized = true, redactions = [NAME_RECT] } = {}) {
   const contents = buildCaseWithText("QZ knee", { redactions });
-  const { fileStore, files, database } = await createTestStorage(convertToSeedRecords(contents));
+  const storage = await createTestStorage(convertToSeedRecords(contents));
+  const { fileStore, files } = storage;
   const context = await createTestReportContext(contents, { isAnonymized });
   const services = createExportStandIns(fileStore);
   const abortController = new AbortController();
@@ -29,7 +31,7 @@ async function prepareExport(format: ExportFormat, { isAnonymized = true, redact
   const request = { format, context, picture: listPictureOptions(context)[0] };
   return {
     contents,
-    database,
+    storage,
     environment,
     abortController,
     shareFile,
@@ -56,10 +58,17 @@ test("keeps the shared file, which its receiver may read later, and nothing else
   expect(listNewFiles()).toEqual([shareFile.mock.calls[0][0]]);
 });
 
-test("leaves the stored case unchanged", async () => {
-  const { runExport, database, contents } = await prepareExport("zip");
+test("“Delete all data” removes a shared file", async () => {
+  const { runExport, storage, listNewFiles } = await prepareExport("zip");
   await runExport();
-  expect(await loadCaseContents(database, contents.caseRecord.id)).toEqual(contents);
+  await deleteAllData(storage);
+  expect(listNewFiles()).toEqual([]);
+});
+
+test("leaves the stored case unchanged", async () => {
+  const { runExport, storage, contents } = await prepareExport("zip");
+  await runExport();
+  expect(await loadCaseContents(storage.database, contents.caseRecord.id)).toEqual(contents);
 });
 
 test("reports each phase in order", async () => {

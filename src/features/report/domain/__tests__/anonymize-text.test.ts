@@ -8,7 +8,7 @@ function anonymizeProse(text: string, overrides: Partial<PatientIdentifiers> = {
 
 function listNearMatches(text: string, overrides: Partial<PatientIdentifiers> = {}) {
   const segments = createNearMatchSplitter({ ...PATIENT, ...overrides })(text);
-  return segments.filter((segment) => segment.isNearMatch).map((segment) => segment.text);
+  return segments.filter((segment) => segment.isMatch).map((segment) => segment.text);
 }
 
 describe("initials", () => {
@@ -50,6 +50,74 @@ describe("initials", () => {
   });
 });
 
+describe("initials that are also a clinical abbreviation", () => {
+  test.each([
+    ["AP", "AP view"],
+    ["AP", "Standing AP"],
+    ["PT", "PT 25°, SS 30°"],
+    ["AO", "AO 41-C3"],
+    ["OA", "Medial OA"],
+    ["MM", "MM tear, 12 MM wedge"],
+  ])("stored as %s, keeps “%s”", (initials, text) => {
+    expect(anonymizeProse(text, { initials, age: 41 })).toBe(text);
+  });
+
+  test.each([
+    ["AP", "AP walks unaided", "[…] walks unaided"],
+    ["PT", "PT 41, spine", "[…] […], spine"],
+    ["KL", "KL 41F", "[…] […]"],
+  ])("stored as %s, replaces them in “%s”", (initials, text, expected) => {
+    expect(anonymizeProse(text, { initials, age: 41 })).toBe(expected);
+  });
+});
+
+test.each([
+  ["Mrs D walks", "Mrs […] walks"],
+  ["Mrs Jane Doe, seen by Mr Smith", "Mrs […], seen by Mr Smith"],
+  ["Mme D., sportive", "Mme […], sportive"],
+  ["Frau Dörr läuft", "Frau […] läuft"],
+  ["Sra. J. Díaz", "Sra. […]"],
+])("replaces a titled name that fits the initials in %s", (text, expected) => {
+  expect(anonymizeProse(text)).toBe(expected);
+});
+
+test.each([
+  ["DOB ", "12/03/1972"],
+  ["d.o.b.: ", "12 March 1972"],
+  ["born in ", "1972"],
+  ["née le ", "1er mars 1972"],
+  ["geb. am ", "12.03.1972"],
+  ["*", "12.03.1972"],
+  ["nacida el ", "12 de marzo de 1972"],
+  ["MRN: ", "K4471902"],
+  ["NHS no. ", "999 000 1234"],
+  ["IPP ", "800123456"],
+  ["Fall-Nr. ", "2027-001234"],
+  ["NHC ", "123456"],
+])("replaces the value in %s%s", (label, value) => {
+  expect(anonymizeProse(`${label}${value}, varus`)).toBe(`${label}[…], varus`);
+});
+
+describe("a duration that equals a child's age", () => {
+  test.each([
+    "2 years post-op",
+    "pain for 2 years",
+    "à 2 ans de recul",
+    "seit 2 Jahren",
+    "2 años de evolución",
+  ])("is kept in “%s”", (text) => {
+    expect(anonymizeProse(text, { age: 2 })).toBe(text);
+  });
+
+  test.each([
+    ["2 years", "2 years"],
+    ["M2", "M2"],
+    ["2-year-old", "[…]"],
+  ])("as the interval %s, becomes %s", (interval, expected) => {
+    expect(createTextAnonymizer({ ...PATIENT, age: 2 }, "interval")(interval)).toBe(expected);
+  });
+});
+
 describe("age", () => {
   test.each([
     ...["54-year-old", "54 year old", "54 Years Old", "54 years of age", "54 yrs", "54y", "54yo", "54yoF"],
@@ -65,22 +133,35 @@ describe("age", () => {
       "54 J.",
       "54W",
     ],
+    ...["54 J", "54j", "54 jähr.", "54. Lebensjahr", "54,5 Jahre", "w54", "m/54", "54, w"],
+    ...["54 yoa", "54 y/old", "54yrF", "54y6m", "54½ years", "54—year—old"],
     ...["54 años", "54 años de edad", "54 anos"],
   ])("replaces %s", (form) => {
     expect(anonymizeProse(`Patient: ${form}, varus`)).toBe("Patient: […], varus");
   });
 
-  test.each(["aged 54", "Age: 54", "âge : 54", "Alter 54", "edad: 54", "female, 54", "54 male", "♀54"])(
-    "replaces the number in %s",
-    (text) => {
-      expect(anonymizeProse(text)).toBe(text.replace("54", "[…]"));
-    },
-  );
+  test.each([
+    "aged 54",
+    "Age: 54",
+    "âge : 54",
+    "Alter 54",
+    "edad: 54",
+    "female, 54",
+    "54 male",
+    "♀54",
+    "she is 54",
+    "age at surgery 54",
+    "patiente de 54a",
+    "mujer de 54",
+  ])("replaces the number in %s", (text) => {
+    expect(anonymizeProse(text)).toBe(text.replace("54", "[…]"));
+  });
 
   test.each([
     ["JD, 54, varus", "[…], […], varus"],
     ["J.D. (54)", "[…] ([…])"],
     ["JD54F", "[…][…]"],
+    ["54 J. D.", "[…]"],
   ])("replaces it beside the initials in %s", (text, expected) => {
     expect(anonymizeProse(text)).toBe(expected);
   });
@@ -100,6 +181,7 @@ describe("age", () => {
       "54 and 56",
     ],
     ...["walks 54 m", "M54.5", "female, 54 kg", "54 Fr", "54 yards", "54 anterior"],
+    ...["54 F drain", "54 an der Zahl", "54 Y-plate"],
   ])("keeps %s", (text) => {
     expect(anonymizeProse(text)).toBe(text);
   });
@@ -135,6 +217,21 @@ describe("near matches", () => {
 
   test("finds an age that differs from the stored one", () => {
     expect(listNearMatches("Now a 56-year-old", { age: null })).toEqual(["56-year-old"]);
+  });
+
+  test.each([
+    ...["Jane Doe", "DOE, Jane", "DJ", "4471902", "07700 900123", "name@example.org"],
+    ...["fifty-four-year-old", "zwölfjährige", "cinquante-quatre ans", "cincuenta y cuatro años"],
+  ])("finds %s", (text) => {
+    expect(listNearMatches(`Seen: ${text}, varus`)).toEqual([text]);
+  });
+
+  test("finds a titled name in a case without initials", () => {
+    expect(listNearMatches("Mrs Doe walks", { initials: null })).toEqual(["Doe"]);
+  });
+
+  test("finds nothing in clinical text", () => {
+    expect(listNearMatches("1 year, M6: ROM 0-130°, 62.5%, 4.5 mm screws, AO 41-C3, 1500 ml")).toEqual([]);
   });
 
   test("returns segments that join to the input", () => {
