@@ -15,7 +15,6 @@ interface LicenseEntry {
   name: string;
   /** An SPDX expression. */
   license: string;
-  /** Empty when the package includes no license file. */
   text: string;
 }
 
@@ -25,7 +24,6 @@ async function loadLicenses(): Promise<LicenseEntry[]> {
 }
 
 function LicenseRow({ name, license, text }: LicenseEntry): ReactElement {
-  const { t } = useTranslation("settings");
   const styles = useStyles();
   const [isOpen, setIsOpen] = useState(false);
   return (
@@ -33,7 +31,7 @@ function LicenseRow({ name, license, text }: LicenseEntry): ReactElement {
       <ListRow title={name} description={license} onPress={() => setIsOpen(true)} />
       <BottomSheet title={name} isOpen={isOpen} onClose={() => setIsOpen(false)}>
         <AppText variant="caption" color="textSecondary">
-          {text || t("licenses.noText", { license })}
+          {text}
         </AppText>
       </BottomSheet>
     </View>
