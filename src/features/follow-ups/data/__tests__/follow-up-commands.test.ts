@@ -27,6 +27,22 @@ test("saveFollowUp sets the case's updatedAt", async () => {
   expect((await getCase(storage.database, caseRecord.id)).updatedAt).toBe(TEST_INSTANT);
 });
 
+test.each([
+  { stage: "followup", takenAt: null, isLinked: true, expectedDate: followUp.date },
+  { stage: "followup", takenAt: "2026-12-01", isLinked: true, expectedDate: "2026-12-01" },
+  { stage: "followup", takenAt: null, isLinked: false, expectedDate: null },
+  { stage: "preop", takenAt: null, isLinked: true, expectedDate: null },
+])(
+  "saveFollowUp dates an image with stage=$stage, takenAt=$takenAt, isLinked=$isLinked as $expectedDate",
+  async ({ stage, takenAt, isLinked, expectedDate }) => {
+    const storage = await createTestStorage({ ...records, images: [{ ...image, stage, takenAt }] });
+
+    await saveFollowUp(storage, key, { ...followUp, imageIds: isLinked ? [image.id] : [] });
+
+    expect(await listCaseImages(storage.database, caseRecord.id)).toMatchObject([{ takenAt: expectedDate }]);
+  },
+);
+
 test("deleteFollowUp keeps the images in the case", async () => {
   const storage = await createTestStorage(records);
 
