@@ -11,7 +11,7 @@ export function describeImageDeletion(
   t: TFunction,
 ): { title: string; message: string; confirmLabel: string } {
   const dependentLines = DEPENDENT_KINDS.filter((kind) => counts[kind] > 0).map(
-    (kind) => `• ${t(`deletion.${kind}`, { ns: "images", count: counts[kind] })}`,
+    (kind) => `• ${t(`deletion.records.${kind}`, { ns: "cases", count: counts[kind] })}`,
   );
   const messageKey = dependentLines.length > 0 ? "deletion.messageWithDependents" : "deletion.message";
   return {
