@@ -7,7 +7,13 @@ import {
   EXIF_ORIENTATIONS,
   EXIF_SENTINEL,
 } from "../dev/testing/test-images";
-import { chooseFiles, createUpload, saveImages } from "./support/add-image";
+import {
+  chooseFiles,
+  createUpload,
+  cropToBottomRight,
+  readStoredFile,
+  saveImages,
+} from "./support/add-image";
 import type { AppDriver } from "./support/app-driver";
 import { expect, test } from "./support/test";
 
@@ -33,11 +39,7 @@ function listImageRows(app: AppDriver) {
 
 /** Returns every stored image and thumbnail. */
 async function readStoredFiles(app: AppDriver) {
-  const contents = await app.page.evaluate(
-    (paths) => Promise.all(paths.map((path) => window.osteaxis.services.fileStore.readFile(path))),
-    await app.listFiles("images"),
-  );
-  return contents.map((content) => Buffer.from(content));
+  return Promise.all((await app.listFiles("images")).map((path) => readStoredFile(app, path)));
 }
 
 async function describeStoredFiles(app: AppDriver) {
@@ -85,21 +87,14 @@ test("no file name, EXIF text or DICOM patient name is stored", async ({ app }) 
   );
 });
 
-test("a DICOM scale and a hidden area follow a rotation and a crop", async ({ app, page }) => {
+test("a DICOM scale and a hidden area follow a rotation and a crop", async ({ app }) => {
   const header = { studyDate: "20261214", imagerPixelSpacing: "0.2\\0.2", magnificationFactor: 1.25 };
   await openImport(app);
   await chooseFiles(app, createUpload(await createMarkerDicom(150, 100, header)));
   for (const name of ["Hide area", "Add area", "Done", "Rotate"]) await app.tapButton(name);
   await expect(app.getText("100 × 150 px")).toBeVisible();
 
-  await app.tapButton("Crop");
-  const selection = page.getByRole("group", { name: /^Crop area/ });
-  await app.getButton("Top left corner").hover();
-  const { x, y, width } = (await selection.boundingBox())!;
-  await page.mouse.down();
-  await page.mouse.move(x + width / 2, y, { steps: 2 });
-  await page.mouse.up();
-  await app.tapButton("Done");
+  await cropToBottomRight(app, { widthFraction: 0.5 });
   await saveImages(app);
 
   const redactions = JSON.stringify([{ x: 42, y: 0, width: 8, height: 150 }]);

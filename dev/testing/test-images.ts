@@ -24,10 +24,16 @@ const STORED_TRANSFORMS = {
 export const EXIF_ORIENTATIONS = [1, 2, 3, 4, 5, 6, 7, 8] as const;
 export const EXIF_SENTINEL = "SENTINEL-ARTIST";
 
-/** Returns a JPEG that shows the marker image once `orientation` is applied. */
-export function createOrientedJpeg(orientation: keyof typeof STORED_TRANSFORMS): Promise<Buffer> {
+type ExifOrientation = keyof typeof STORED_TRANSFORMS;
+
+export function createOrientedJpeg(orientation: ExifOrientation): Promise<Buffer> {
+  return encodeOrientedJpeg(createMarkerImage(), orientation);
+}
+
+/** Returns a JPEG that shows `image` once `orientation` is applied. */
+export function encodeOrientedJpeg(image: Sharp, orientation: ExifOrientation): Promise<Buffer> {
   const { isMirrored, angleDeg } = STORED_TRANSFORMS[orientation];
-  return createMarkerImage()
+  return image
     .flop(isMirrored)
     .rotate(angleDeg)
     .withMetadata({ orientation })

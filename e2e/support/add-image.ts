@@ -28,3 +28,21 @@ export async function addImages(app: AppDriver, files: ChosenFiles, stageName = 
   await chooseFiles(app, files);
   await saveImages(app);
 }
+
+/** Crops the image under review to the given share of its size, by dragging the top left corner. */
+export async function cropToBottomRight(app: AppDriver, { widthFraction = 1, heightFraction = 1 }) {
+  const { page } = app;
+  await app.tapButton("Crop");
+  await app.getButton("Top left corner").hover();
+  const { x, y, width, height } = (await page.getByRole("group", { name: /^Crop area/ }).boundingBox())!;
+  await page.mouse.down();
+  await page.mouse.move(x + width * (1 - widthFraction), y + height * (1 - heightFraction), { steps: 2 });
+  await page.mouse.up();
+  await app.tapButton("Done");
+}
+
+export async function readStoredFile(app: AppDriver, storePath: string) {
+  return Buffer.from(
+    await app.page.evaluate((path) => window.osteaxis.services.fileStore.readFile(path), storePath),
+  );
+}
