@@ -18,13 +18,16 @@ export function createDotImage({ width, height }: Size, centers: readonly Point[
   return sharp(Buffer.from(`<svg width="${width}" height="${height}">${shapes}</svg>`));
 }
 
+function computeMean(values: readonly number[]): number {
+  return values.reduce((sum, value) => sum + value) / values.length;
+}
+
 async function locateDot(bytes: Uint8Array, channel: (typeof DOTS)[number]["channel"]): Promise<Point> {
   const { data, info } = await sharp(bytes)
     .extractChannel(channel)
     .raw()
     .toBuffer({ resolveWithObject: true });
   const indices = [...data.keys()].filter((index) => data.readUInt8(index) > 127);
-  const computeMean = (values: number[]) => values.reduce((sum, value) => sum + value) / values.length;
   return {
     x: computeMean(indices.map((index) => (index % info.width) + 0.5)),
     y: computeMean(indices.map((index) => Math.floor(index / info.width) + 0.5)),

@@ -33,6 +33,25 @@ test("applies a language immediately", async () => {
   expect(await screen.findByText("Einstellungen")).toBeOnTheScreen();
 });
 
+test("shows the date of a backup once it is saved", async () => {
+  const { services } = await renderApp({ cases: [buildCase()] });
+  jest.spyOn(services.documentPicker, "saveZipFile").mockResolvedValue("saved");
+  await pressButtons("Settings", /No backup yet/, "Back up library");
+  await screen.findByText(/1 case was backed up/);
+
+  await pressButtons("Back");
+
+  expect(await screen.findByRole("button", { name: /Last backup: 8 Jan 2027/ })).toBeOnTheScreen();
+});
+
+test("opens Import case", async () => {
+  await renderApp();
+
+  await pressButtons("Settings", /From a case folder/);
+
+  expect(await screen.findByRole("heading", { name: "Import case" })).toBeOnTheScreen();
+});
+
 test("Delete all data stays disabled for another word", async () => {
   await renderApp();
   await pressButtons("Settings", "Delete all data");
