@@ -5,10 +5,17 @@ import { Card } from "../../../components/card";
 import { Icon, type IconComponent } from "../../../components/icon";
 import { spacing } from "../../../theme/tokens";
 
+interface EmptySectionProps {
+  icon: IconComponent;
+  message: string;
+  /** Adds the first record. */
+  onPress: () => void;
+}
+
 /** Says what belongs in a section that has no record yet. */
-export function EmptySection({ icon, message }: { icon: IconComponent; message: string }): ReactElement {
+export function EmptySection({ icon, message, onPress }: EmptySectionProps): ReactElement {
   return (
-    <Card style={styles.card}>
+    <Card onPress={onPress} style={styles.card}>
       <Icon icon={icon} color="textMuted" />
       <AppText color="textMuted" style={styles.message}>
         {message}

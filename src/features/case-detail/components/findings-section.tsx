@@ -41,7 +41,7 @@ export function FindingsSection({ contents }: { contents: CaseContents }): React
       action={<Button variant="link" {...action} onPress={openEditor} />}
     >
       {findings === null ? (
-        <EmptySection icon={ClipboardPen} message={t("findings.empty")} />
+        <EmptySection icon={ClipboardPen} message={t("findings.empty")} onPress={openEditor} />
       ) : (
         <RecordCard onPress={openEditor}>
           <LabeledText

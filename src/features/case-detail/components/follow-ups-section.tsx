@@ -85,19 +85,15 @@ export function FollowUpsSection({ contents }: { contents: CaseContents }): Reac
   const { t } = useTranslation("caseDetail");
   const navigation = useAppNavigation();
   const { caseRecord, followUps, images } = contents;
+  const openEditor = (): void => navigation.navigate("FollowUpEditor", { caseId: caseRecord.id });
   return (
     <Section
       title={t("followUps.title")}
-      action={
-        <Button
-          variant="link"
-          icon={Plus}
-          label={t("followUps.add")}
-          onPress={() => navigation.navigate("FollowUpEditor", { caseId: caseRecord.id })}
-        />
-      }
+      action={<Button variant="link" icon={Plus} label={t("followUps.add")} onPress={openEditor} />}
     >
-      {followUps.length === 0 && <EmptySection icon={CalendarClock} message={t("followUps.empty")} />}
+      {followUps.length === 0 && (
+        <EmptySection icon={CalendarClock} message={t("followUps.empty")} onPress={openEditor} />
+      )}
       <PagedItems items={[...followUps].reverse()} initialCount={INITIAL_FOLLOW_UP_COUNT}>
         {(visibleFollowUps) =>
           visibleFollowUps.map((followUp) => (

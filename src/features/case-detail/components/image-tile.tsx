@@ -2,12 +2,11 @@ import Ellipsis from "lucide-react-native/icons/ellipsis";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { AppText } from "../../../components/app-text";
 import { Icon } from "../../../components/icon";
 import { Touchable } from "../../../components/touchable";
-import { useFormatter } from "../../../core/preferences/preferences-provider";
 import { useAppNavigation } from "../../../navigation/routes";
 import { palettes, radii, sizes, spacing } from "../../../theme/tokens";
+import { ImageCaption } from "../../images/components/image-caption";
 import { ImageThumbnail } from "../../images/components/image-thumbnail";
 import type { CaseImage } from "../../images/domain/case-image";
 
@@ -19,7 +18,6 @@ interface ImageTileProps {
 
 export function ImageTile({ image, position }: ImageTileProps): ReactElement {
   const { t } = useTranslation(["caseDetail", "common"]);
-  const { formatDate } = useFormatter();
   const navigation = useAppNavigation();
   const name = t("images.name", { stage: t(`common:stages.${image.stage}`), position });
   return (
@@ -27,16 +25,7 @@ export function ImageTile({ image, position }: ImageTileProps): ReactElement {
       <Touchable aria-label={name} onPress={() => navigation.navigate("Workspace", { imageId: image.id })}>
         <ImageThumbnail path={image.thumbPath} style={styles.thumbnail} />
       </Touchable>
-      {image.takenAt !== null && (
-        <AppText variant="smallStrong" color="textSecondary">
-          {formatDate(image.takenAt)}
-        </AppText>
-      )}
-      {image.caption !== null && (
-        <AppText variant="small" color="textMuted" numberOfLines={1}>
-          {image.caption}
-        </AppText>
-      )}
+      <ImageCaption image={image} />
       <Touchable
         aria-label={t("images.details", { name })}
         onPress={() => navigation.navigate("ImageDetails", { imageId: image.id })}

@@ -17,22 +17,29 @@ import type { CaseContents } from "../../report/domain/case-contents";
 import { EmptySection } from "./empty-section";
 import { ImageTile } from "./image-tile";
 
-const COLUMN_COUNT = 3;
 const INITIAL_ROW_COUNT = 2;
 
+interface StageImagesProps {
+  stage: Stage;
+  /** Those of every stage. */
+  images: readonly CaseImage[];
+}
+
 /** Spans only the columns that its images fill, so that small stages share a row. */
-function StageImages({ stage, images }: { stage: Stage; images: readonly CaseImage[] }): ReactElement | null {
+function StageImages({ stage, images }: StageImagesProps): ReactElement | null {
   const { t } = useTranslation();
   // Newest first, so that an added image is never on a later page.
   const stageImages = images.filter((image) => image.stage === stage).reverse();
   if (stageImages.length === 0) return null;
-  const columnSpan = Math.min(stageImages.length, COLUMN_COUNT);
+  // A pair of images fills its row.
+  const columnCount = images.length === 2 ? 2 : 3;
+  const columnSpan = Math.min(stageImages.length, columnCount);
   return (
-    <View style={[styles.stage, { width: getColumnsWidth(columnSpan, COLUMN_COUNT) }]}>
+    <View style={[styles.stage, { width: getColumnsWidth(columnSpan, columnCount) }]}>
       <AppText role="heading" aria-level={3} variant="label" color="textMuted">
         {joinDetails([t(`stages.${stage}`), stageImages.length > 1 ? String(stageImages.length) : null])}
       </AppText>
-      <PagedItems items={stageImages} initialCount={COLUMN_COUNT * INITIAL_ROW_COUNT}>
+      <PagedItems items={stageImages} initialCount={columnCount * INITIAL_ROW_COUNT}>
         {(visibleImages) => (
           <TileGrid columnCount={columnSpan}>
             {visibleImages.map((image, index) => (
@@ -50,20 +57,14 @@ export function ImagesSection({ contents }: { contents: CaseContents }): ReactEl
   const navigation = useAppNavigation();
   const { images } = contents;
   const caseId = contents.caseRecord.id;
+  const openImport = (): void => navigation.navigate("ImageImport", { caseId });
   return (
     <Section
       title={t("images.title")}
-      action={
-        <Button
-          variant="link"
-          icon={Plus}
-          label={t("images.add")}
-          onPress={() => navigation.navigate("ImageImport", { caseId })}
-        />
-      }
+      action={<Button variant="link" icon={Plus} label={t("images.add")} onPress={openImport} />}
     >
       {images.length === 0 ? (
-        <EmptySection icon={ImagePlus} message={t("images.empty")} />
+        <EmptySection icon={ImagePlus} message={t("images.empty")} onPress={openImport} />
       ) : (
         <View style={styles.stages}>
           {STAGES.map((stage) => (

@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { PagedItems } from "../../../components/paged-items";
 import { Section } from "../../../components/section";
+import { useAppNavigation } from "../../../navigation/routes";
 import type { CaseContents } from "../../report/domain/case-contents";
 import { listMeasurementRecords } from "../domain/case-records";
 import { EmptySection } from "./empty-section";
@@ -13,12 +14,21 @@ const INITIAL_MEASUREMENT_COUNT = 6;
 
 export function MeasurementsSection({ contents }: { contents: CaseContents }): ReactElement {
   const { t } = useTranslation("caseDetail");
+  const navigation = useAppNavigation();
+  const newestImage = contents.images.at(-1);
+
+  function startMeasurement(): void {
+    if (newestImage) navigation.navigate("Workspace", { imageId: newestImage.id });
+    else navigation.navigate("ImageImport", { caseId: contents.caseRecord.id });
+  }
+
   return (
     <Section title={t("measurements.title")}>
       {contents.measurements.length === 0 && (
         <EmptySection
           icon={Ruler}
-          message={t(contents.images.length === 0 ? "measurements.needsImage" : "measurements.empty")}
+          message={t(newestImage ? "measurements.empty" : "measurements.needsImage")}
+          onPress={startMeasurement}
         />
       )}
       <PagedItems items={listMeasurementRecords(contents)} initialCount={INITIAL_MEASUREMENT_COUNT}>

@@ -22,7 +22,9 @@ export function PlansSection({ contents }: { contents: CaseContents }): ReactEle
       title={t("plans.title")}
       action={<Button variant="link" icon={Plus} label={t("plans.add")} onPress={openPlanner} />}
     >
-      {contents.plans.length === 0 && <EmptySection icon={DraftingCompass} message={t("plans.empty")} />}
+      {contents.plans.length === 0 && (
+        <EmptySection icon={DraftingCompass} message={t("plans.empty")} onPress={openPlanner} />
+      )}
       <PagedItems items={listPlanRecords(contents)} initialCount={INITIAL_PLAN_COUNT}>
         {(visibleRecords) => visibleRecords.map((records) => <PlanCard key={records.plan.id} {...records} />)}
       </PagedItems>

@@ -23,7 +23,7 @@ export interface KeyFigure {
 }
 
 export interface KeyFigures {
-  /** Names the record and its side, because a case can hold several plans and both limbs. */
+  /** Names the record, its side and its stage, because a case can hold several of each. */
   source: string;
   measurement: Measurement;
   figures: KeyFigure[];
@@ -76,6 +76,7 @@ function summarizePlan(records: PlanRecords, i18n: I18n, formatter: Formatter): 
       i18n.t("caseDetail:figures.latestPlan"),
       title,
       measurement.side && i18n.t(`sides.${measurement.side}`),
+      i18n.t(`stages.${image.stage}`),
     ]),
     measurement,
     figures: [...hkaFigures, ...cutFigures],

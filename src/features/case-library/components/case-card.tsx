@@ -62,7 +62,7 @@ export function CaseCard({ summary, onOpen, onDelete }: CaseCardProps): ReactEle
       )}
       <View style={styles.text}>
         <View style={styles.titleLine}>
-          <AppText variant="section" numberOfLines={2} style={styles.text}>
+          <AppText variant="section" numberOfLines={2} style={styles.title}>
             {summary.label}
           </AppText>
           <AppText variant="caption" color="textMuted">
@@ -106,7 +106,9 @@ const useStyles = createStylesHook((palette) => ({
     borderRadius: radii.field,
   },
   text: { flex: 1 },
-  titleLine: { flexDirection: "row", alignItems: "baseline", gap: spacing.sm },
+  titleLine: { flexDirection: "row", flexWrap: "wrap", alignItems: "baseline", columnGap: spacing.sm },
+  // With large text, the date moves to a line of its own.
+  title: { flexGrow: 1, flexBasis: "55%" },
   statusLine: {
     flexDirection: "row",
     flexWrap: "wrap",

@@ -10,11 +10,10 @@ import { Icon } from "../../../components/icon";
 import { PagedItems } from "../../../components/paged-items";
 import { TileGrid } from "../../../components/tile-grid";
 import { Touchable } from "../../../components/touchable";
-import { joinDetails } from "../../../core/i18n/join-details";
-import { useFormatter } from "../../../core/preferences/preferences-provider";
 import { useAppNavigation } from "../../../navigation/routes";
 import { createStylesHook } from "../../../theme/surface";
 import { radii, sizes, spacing } from "../../../theme/tokens";
+import { ImageCaption } from "../../images/components/image-caption";
 import { ImageThumbnail } from "../../images/components/image-thumbnail";
 import type { CaseImage } from "../../images/domain/case-image";
 
@@ -29,7 +28,6 @@ interface ImageOptionProps {
 
 function ImageOption({ image, isSelected, onPress }: ImageOptionProps): ReactElement {
   const { t } = useTranslation();
-  const { formatDate } = useFormatter();
   const styles = useStyles();
   return (
     <Touchable role="checkbox" aria-checked={isSelected} onPress={onPress} style={styles.option}>
@@ -40,9 +38,10 @@ function ImageOption({ image, isSelected, onPress }: ImageOptionProps): ReactEle
       <View style={[styles.checkbox, isSelected && styles.selectedCheckbox]}>
         {isSelected && <Icon icon={Check} color="onPrimary" size={sizes.iconSmall} />}
       </View>
-      <AppText variant="small" color="textMuted" numberOfLines={2}>
-        {joinDetails([t(`stages.${image.stage}`), image.takenAt && formatDate(image.takenAt), image.caption])}
-      </AppText>
+      <View>
+        <AppText variant="captionStrong">{t(`stages.${image.stage}`)}</AppText>
+        <ImageCaption image={image} />
+      </View>
     </Touchable>
   );
 }

@@ -8,7 +8,7 @@ import { Screen } from "../../../components/screen";
 import { ScreenHeader } from "../../../components/screen-header";
 import { palettes, radii, sizes, spacing } from "../../../theme/tokens";
 
-interface CaptureScreenProps {
+interface ImportLayoutProps {
   subtitle: string;
   /** Under the frame, or beside it in a low window. */
   controls: ReactNode;
@@ -18,7 +18,7 @@ interface CaptureScreenProps {
 const MIN_COLUMN_LAYOUT_HEIGHT = 520;
 
 /** The layout of the steps before the review: a viewfinder-like frame and its controls. */
-export function CaptureScreen({ subtitle, controls, children }: CaptureScreenProps): ReactElement {
+export function ImportLayout({ subtitle, controls, children }: ImportLayoutProps): ReactElement {
   const { t } = useTranslation("images");
   const { width, height } = useWindowDimensions();
   const isRow = width > height && height < MIN_COLUMN_LAYOUT_HEIGHT;

@@ -1,19 +1,13 @@
-import CameraOff from "lucide-react-native/icons/camera-off";
-import ImageOff from "lucide-react-native/icons/image-off";
 import { useEffect, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { AccessibilityInfo, ActivityIndicator, StyleSheet, useWindowDimensions, View } from "react-native";
 import { AppText } from "../../../components/app-text";
 import { Badge } from "../../../components/badge";
-import { Button } from "../../../components/button";
-import { MessageState } from "../../../components/message-state";
 import { useServices } from "../../../core/services/services-context";
-import { useCommand } from "../../../hooks/use-command";
 import { useWindowLayout } from "../../../hooks/use-window-layout";
 import { palettes, sizes, spacing } from "../../../theme/tokens";
-import type { AccessProblem } from "../hooks/use-device-access";
 import type { LoadProgress } from "../store/import-session";
-import { FrameContent, FrameText } from "./capture-screen";
+import { FrameContent, FrameText } from "./import-layout";
 import { RadiographDrawing, TipDrawing } from "./import-drawings";
 
 const FORMAT_NAMES = ["DICOM", "JPEG", "PNG", "WebP", "HEIC"];
@@ -21,7 +15,7 @@ const CAMERA_TIPS = ["squareOn", "fillFrame", "includeRuler"] as const;
 const MIN_DRAWING_HEIGHT = 100;
 const MAX_DRAWING_HEIGHT = 260;
 
-/** Takes the window height that remains after `reservedHeight`, and gives way in a low window. */
+/** Takes the window height that remains after `reservedHeight`, and is omitted in a low window. */
 function FittedDrawing({
   variant,
   reservedHeight,
@@ -29,7 +23,8 @@ function FittedDrawing({
   variant: "stack" | "framed";
   reservedHeight: number;
 }): ReactElement | null {
-  const height = Math.min(MAX_DRAWING_HEIGHT, useWindowDimensions().height - reservedHeight);
+  const { height: windowHeight, fontScale } = useWindowDimensions();
+  const height = Math.min(MAX_DRAWING_HEIGHT, windowHeight - reservedHeight * fontScale);
   return height < MIN_DRAWING_HEIGHT ? null : <RadiographDrawing variant={variant} height={height} />;
 }
 
@@ -93,33 +88,6 @@ export function LoadingProgress({ fileIndex, fileCount, isSlow }: LoadProgress):
       <ActivityIndicator aria-label={title} size="large" color={palettes.dark.primary} />
       <FrameText title={title} message={notice} />
     </FrameContent>
-  );
-}
-
-export function AccessProblemState({
-  problem,
-  onSettingsOpened,
-}: {
-  problem: AccessProblem;
-  onSettingsOpened: () => void;
-}): ReactElement {
-  const { t } = useTranslation("images");
-  const { openSettings } = useServices().permissions;
-  const settingsCommand = useCommand(async () => {
-    await openSettings?.();
-    onSettingsOpened();
-  });
-  return (
-    <MessageState
-      icon={problem === "photoLibrary" ? ImageOff : CameraOff}
-      tone="warning"
-      title={t(`access.${problem}.title`)}
-      message={t(`access.${problem}.message`)}
-    >
-      {problem !== "noCamera" && openSettings !== null && (
-        <Button label={t("access.openSettings")} onPress={settingsCommand.runCommand} />
-      )}
-    </MessageState>
   );
 }
 

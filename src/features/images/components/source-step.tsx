@@ -9,8 +9,9 @@ import { useServices } from "../../../core/services/services-context";
 import { useCommand } from "../../../hooks/use-command";
 import { useDeviceAccess } from "../hooks/use-device-access";
 import type { Refusal } from "../store/import-session";
-import { AccessProblemState, CameraGuidance, ImportIntroduction } from "./capture-contents";
-import { CaptureScreen } from "./capture-screen";
+import { AccessProblemState, OpenSettingsButton } from "./access-problem";
+import { CameraGuidance, ImportIntroduction } from "./import-states";
+import { ImportLayout } from "./import-layout";
 import { RefusalState } from "./refusal-messages";
 import { SourceButtons } from "./source-buttons";
 
@@ -60,22 +61,25 @@ export function SourceStep({
       />
     );
     return (
-      <CaptureScreen subtitle={subtitle} controls={cameraButton}>
+      <ImportLayout subtitle={subtitle} controls={cameraButton}>
         <CameraGuidance />
-      </CaptureScreen>
+      </ImportLayout>
     );
   }
 
   function renderContent(): ReactElement {
     if (isRunning) return <LoadingState />;
-    if (accessProblem !== null)
-      return <AccessProblemState problem={accessProblem} onSettingsOpened={clearAccessProblem} />;
+    if (accessProblem !== null) return <AccessProblemState problem={accessProblem} />;
     return refusals.length > 0 ? <RefusalState refusals={refusals} /> : <ImportIntroduction />;
   }
 
+  // On a small phone a message needs the height of the stage control, which the review shows again.
+  const hasMessage = accessProblem !== null || refusals.length > 0;
+  const isPermissionDenied = accessProblem !== null && accessProblem !== "noCamera";
   const controls = (
     <>
-      {stageControl}
+      {!hasMessage && stageControl}
+      {isPermissionDenied && <OpenSettingsButton onOpened={clearAccessProblem} />}
       <SourceButtons
         isDisabled={isRunning}
         onChoose={(source) => runCommand(source === "camera" ? showGuidance : () => pickImages(source))}
@@ -83,8 +87,8 @@ export function SourceStep({
     </>
   );
   return (
-    <CaptureScreen subtitle={subtitle} controls={controls}>
+    <ImportLayout subtitle={subtitle} controls={controls}>
       {renderContent()}
-    </CaptureScreen>
+    </ImportLayout>
   );
 }

@@ -13,8 +13,8 @@ import { useAppNavigation, type ScreenProps } from "../../../navigation/routes";
 import { recordEdit } from "../../canvas/domain/history";
 import { getCase } from "../../cases/data/case-repository";
 import type { Case } from "../../cases/domain/case";
-import { LoadingProgress } from "../components/capture-contents";
-import { CaptureScreen } from "../components/capture-screen";
+import { LoadingProgress } from "../components/import-states";
+import { ImportLayout } from "../components/import-layout";
 import { DropTarget } from "../components/drop-target";
 import { RedactionStep } from "../components/redaction-step";
 import { ReviewStep } from "../components/review-step";
@@ -72,9 +72,9 @@ function ImageImport({
         <Button variant="secondary" label={t("actions.cancel")} onPress={session.cancelLoading} />
       );
       return (
-        <CaptureScreen subtitle={caseRecord.label} controls={cancelButton}>
+        <ImportLayout subtitle={caseRecord.label} controls={cancelButton}>
           <LoadingProgress {...progress} />
-        </CaptureScreen>
+        </ImportLayout>
       );
     }
     const stageControl = <StageControl stage={stage} imageCount={pendingImages.length} onChange={setStage} />;

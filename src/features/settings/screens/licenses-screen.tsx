@@ -30,9 +30,12 @@ function LicenseRow({ name, license, text }: LicenseEntry): ReactElement {
     <View style={styles.row}>
       <ListRow title={name} description={license} onPress={() => setIsOpen(true)} />
       <BottomSheet title={name} isOpen={isOpen} onClose={() => setIsOpen(false)}>
-        <AppText variant="caption" color="textSecondary">
-          {text}
-        </AppText>
+        {/* A keyboard scrolls the sheet only from a focusable child. */}
+        <View tabIndex={0}>
+          <AppText variant="caption" color="textSecondary">
+            {text}
+          </AppText>
+        </View>
       </BottomSheet>
     </View>
   );
