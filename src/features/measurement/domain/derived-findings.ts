@@ -4,6 +4,7 @@ import { formatQuantity, roundForDisplay, type ValueContext } from "./format-val
 import { SIDES, type Measurement, type Side } from "./measurement";
 import { findNewestValue, listResults } from "./newest-value";
 import { ADULT_MIN_AGE, hasReachedAge } from "./reference-range";
+import { hasContradictedSide } from "./side-mismatch";
 import type { ValueKey } from "./tool-definition";
 
 /** A result that follows from several values. */
@@ -105,6 +106,18 @@ function deriveLegLengthDifference(results: readonly Measurement[], context: Val
   );
 }
 
+function deriveSideMismatches(results: readonly Measurement[], { i18n }: ValueContext): DerivedFinding[] {
+  return results
+    .filter((measurement) => measurement.tool === "hka" && hasContradictedSide(measurement, results))
+    .map(({ id }, index) => ({
+      key: `sideMismatch${index}`,
+      name: i18n.t("measurement:findings.sideMismatch.name"),
+      text: i18n.t("measurement:findings.sideMismatch.text"),
+      isWarning: true,
+      measurementId: id,
+    }));
+}
+
 function derivePelvicMismatch(
   results: readonly Measurement[],
   { i18n, formatter }: ValueContext,
@@ -182,6 +195,7 @@ function deriveSchwabModifiers(results: readonly Measurement[], context: ValueCo
 }
 
 const DERIVATIONS = [
+  deriveSideMismatches,
   derivePelvicMismatch,
   deriveCpakTypes,
   deriveLegLengthDifference,

@@ -21,6 +21,29 @@ function findText(key, measurements, contextOverrides = {}) {
   )?.text;
 }
 
+describe("the side of a three-point HKA", () => {
+  const hka = buildMeasurement(image, { tool: "hka", side: "R" });
+  const limb = buildMeasurement(image, { side: "R" });
+
+  test("is questioned when the landmarks of its knee show the other side", () => {
+    expect(findText("sideMismatch0", [limb, { ...hka, side: "L" }])).toContain("may be reversed");
+  });
+
+  test("is questioned when a later measurement shows that the image is mirrored", () => {
+    const mirroredLimb = { ...limb, side: "L", options: { isMirrored: true } };
+    expect(findText("sideMismatch0", [{ ...hka, side: "L" }, mirroredLimb])).toContain("may be reversed");
+  });
+
+  test("is accepted when the landmarks of its knee agree", () => {
+    expect(findText("sideMismatch0", [limb, hka])).toBeUndefined();
+  });
+
+  test("is not compared with the other knee", () => {
+    const points = limb.points.map((point) => ({ ...point, x: 1200 - point.x }));
+    expect(findText("sideMismatch0", [{ ...limb, side: "L", points }, hka])).toBeUndefined();
+  });
+});
+
 describe("pelvic mismatch", () => {
   const consistentPelvis = [
     buildResult("pelvicIncidence", 42),
