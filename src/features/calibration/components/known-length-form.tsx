@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { Button } from "../../../components/button";
 import { TextField } from "../../../components/text-field";
 import { validateNumberInput } from "../../../core/forms/validate-input";
-import { sizes, spacing, typography } from "../../../theme/tokens";
+import { MAX_FONT_SCALE, sizes, spacing, typography } from "../../../theme/tokens";
 import { KNOWN_LENGTH_RULE } from "../domain/calibration-draft";
 
 interface KnownLengthFormProps {
@@ -28,6 +28,8 @@ export function KnownLengthForm({
 }: KnownLengthFormProps): ReactElement {
   const { t } = useTranslation();
   const [isSubmitted, setIsSubmitted] = useState(false);
+  const { fontScale } = useWindowDimensions();
+  const labelHeight = typography.label.lineHeight * Math.min(fontScale, MAX_FONT_SCALE);
 
   function submitForm(): void {
     setIsSubmitted(true);
@@ -54,7 +56,7 @@ export function KnownLengthForm({
         isDisabled={!hasSpan}
         isBusy={isSaving}
         onPress={submitForm}
-        style={styles.button}
+        style={[styles.button, { marginTop: labelHeight + spacing.xs }]}
       />
     </View>
   );
@@ -63,5 +65,5 @@ export function KnownLengthForm({
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "flex-start", gap: spacing.sm },
   field: { flex: 1 },
-  button: { minWidth: "38%", minHeight: sizes.field, marginTop: typography.label.lineHeight + spacing.xs },
+  button: { minWidth: "38%", minHeight: sizes.field },
 });

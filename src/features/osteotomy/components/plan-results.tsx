@@ -120,8 +120,9 @@ export function PlanResults(): ReactElement | null {
 
 const styles = StyleSheet.create({
   results: { gap: spacing.xxs },
-  row: { flexDirection: "row", alignItems: "flex-end", gap: spacing.sm },
+  row: { flexDirection: "row", flexWrap: "wrap", alignItems: "flex-end", columnGap: spacing.sm },
   correction: { minWidth: "30%" },
-  wedge: { flex: 1, alignItems: "flex-start" },
+  // With large text the cut length wraps, so that the wedge height keeps its unit beside it.
+  wedge: { flexGrow: 1, flexBasis: "40%", alignItems: "flex-start" },
   angles: { flexDirection: "row", flexWrap: "wrap", justifyContent: "space-between", columnGap: spacing.sm },
 });

@@ -133,7 +133,9 @@ function describeTarget({ after }: PlanSolution, plan: OsteotomyPlan, context: D
     plan.targetMode === "pct"
       ? formatQuantity(weightBearingLine, "pct", context)
       : formatValue("hka", hka, context).text;
-  const target = i18n.t(`osteotomy:targets.${plan.options.whatIfMode ?? plan.targetMode}`, { value });
+  const target = i18n.t(`osteotomy:targets.${plan.options.whatIfMode ? "whatIf" : plan.targetMode}`, {
+    value,
+  });
   return plan.femoralLevel
     ? i18n.t("osteotomy:targets.doubleLevel", { ldfa: formatQuantity(ldfa, "deg", context), target })
     : target;

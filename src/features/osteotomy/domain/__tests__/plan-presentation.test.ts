@@ -97,10 +97,8 @@ describe("a plan entered as a 10 mm wedge", () => {
     ),
   };
 
-  test("says that its HKA follows from the wedge", () => {
-    expect(presentRecords({ plan: wedgePlan }).description.target).toMatch(
-      /^HKA .*, from the entered wedge$/,
-    );
+  test("says that its HKA is a result", () => {
+    expect(presentRecords({ plan: wedgePlan }).description.target).toMatch(/^HKA .*, from “What if”$/);
   });
 
   test("keeps its wedge when a landmark moves", () => {

@@ -7,6 +7,7 @@ import { renderApp } from "../../../../../dev/testing/render-app";
 import { fillField, pressButtons, pressControl } from "../../../../../dev/testing/screen-actions";
 import { listCasePlans } from "../../data/plan-repository";
 import { image, valgusLimb, varusLimb } from "../../domain/__tests__/fixtures";
+import { SEGMENT_WIDTH_RATIO } from "../../domain/segment-layers";
 
 const caseRecord = buildCase({ id: image.caseId });
 const plan = buildPlan(varusLimb, image);
@@ -130,8 +131,8 @@ describe("saved plans", () => {
     const { listPlans } = await openPlan();
     await pressButtons("Show details");
     const slider = screen.getByLabelText("Width of the moving segment");
-    fireEvent(slider, "valueChange", 3);
-    fireEvent(slider, "slidingComplete", 3);
+    // The native slider reports its offset from the minimum.
+    fireEvent(slider, "valueChange", 3 - SEGMENT_WIDTH_RATIO.min);
 
     await pressButtons("Save plan");
 
@@ -142,7 +143,7 @@ describe("saved plans", () => {
   test("a plan entered as a wedge reopens with that wedge", async () => {
     await openCase({ plans: [buildPlan(varusLimb, image, { targetMode: "wedge", targetValue: 12.5 })] });
 
-    await pressButtons(/from the entered wedge/);
+    await pressButtons(/from “What if”/);
 
     expect(await screen.findByLabelText("Wedge mm")).toHaveDisplayValue("12.5");
   });
