@@ -9,6 +9,7 @@ import { getBoundingRect } from "../src/core/geometry/rect";
 import type { CaseContents } from "../src/features/report/domain/case-contents";
 import { addImages } from "./support/add-image";
 import type { AppDriver } from "./support/app-driver";
+import { chooseZipFile } from "./support/archive-driver";
 import { exportFile, findPixels, listPdfImages, readPdf, startExport } from "./support/export-driver";
 import { expect, test } from "./support/test";
 
@@ -172,6 +173,24 @@ test("a hidden area is absent from the ZIP's images and from every picture in it
     ...listPdfImages(entries["report.pdf"]),
   ];
   expect(await countRedPixels(images)).toEqual([0, 0, 0, 0, 0, 0, 0]);
+});
+
+test("an anonymized ZIP imports as a new case with the same plan and without the hidden pixels", async ({
+  app,
+  page,
+}) => {
+  await openRedactedCase(app);
+  const { bytes } = await exportFile(app, "ZIP");
+
+  await page.goto("/import");
+  await chooseZipFile(app, bytes);
+  await app.tapButton("Export");
+  await page.getByRole("switch", { name: "Anonymise" }).tap();
+
+  expect(await countRedPixels([(await exportFile(app, "PNG")).bytes])).toEqual([0]);
+  expect(
+    await app.selectRows("SELECT count(*) AS planCount FROM plans GROUP BY correctionDeg, wedgeMm"),
+  ).toEqual([{ planCount: 2 }]);
 });
 
 test("a hidden area is exported when Anonymise is off", async ({ app, page }) => {
