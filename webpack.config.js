@@ -29,7 +29,10 @@ const SERVICE_WORKER_OPTIONS = {
 
 /** `entry` is the directory of the entry point: "desktop" or "dev". */
 module.exports = ({ entry }, { mode }) => ({
-  entry: `./${entry}/index.tsx`,
+  entry: {
+    database: "./desktop/database.ts",
+    main: { import: `./${entry}/index.tsx`, dependOn: "database" },
+  },
   output: {
     path: path.resolve("dist"),
     publicPath: "/",

@@ -1,4 +1,5 @@
 import "../desktop/configure-zod";
+import { database } from "../desktop/database";
 import { mountApp } from "../desktop/mount-app";
 import { createDesktopServices } from "../src/platform/desktop/create-desktop-services";
 import { createDevControls, storeSeed } from "./dev-controls";
@@ -9,7 +10,7 @@ const LARGE_LIBRARY_CASE_COUNT = 10_000;
 
 async function startDevApp(): Promise<void> {
   const query = new URLSearchParams(location.search);
-  const desktopServices = createDesktopServices();
+  const desktopServices = createDesktopServices(database);
   const seed = await window.takeSeed?.();
   if (seed) await storeSeed(desktopServices, seed);
   if (query.has("largeLibrary")) {

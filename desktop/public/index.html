@@ -14,7 +14,12 @@
     <link rel="icon" href="/icon-192.png" />
     <link rel="manifest" href="/manifest.webmanifest" />
     <link rel="stylesheet" href="/page.css" />
+    <script defer src="/database.js"></script>
     <script defer src="/main.js"></script>
+    <link rel="preload" as="font" crossorigin href="/assets/fonts/Lexend-Bold.ttf" />
+    <link rel="preload" as="font" crossorigin href="/assets/fonts/Lexend-SemiBold.ttf" />
+    <link rel="preload" as="font" crossorigin href="/assets/fonts/SourceSans3-Regular.ttf" />
+    <link rel="preload" as="font" crossorigin href="/assets/fonts/SourceSans3-SemiBold.ttf" />
   </head>
   <body>
     <main id="root"></main>

@@ -28,14 +28,15 @@ export async function activateLanguage(i18n: I18n, language: Language): Promise<
 }
 
 export async function createI18n(language: Language): Promise<I18n> {
+  const { default: namespaces } = await resourceLoaders[language]();
   const i18n = createInstance().use(initReactI18next);
   // React Native renders strings as text, and the report escapes them where it builds HTML.
   await i18n.init({
-    resources: {},
+    lng: language,
+    resources: { [language]: { ...namespaces } },
     defaultNS: "common",
     fallbackLng: false,
     interpolation: { escapeValue: false },
   });
-  await activateLanguage(i18n, language);
   return i18n;
 }

@@ -1,5 +1,3 @@
-import { convertToLocalNoon } from "./calendar-date";
-
 /** Prints numbers and dates in one locale. The screen, the PNG and the PDF share it. */
 export interface Formatter {
   /** The user's number of decimals for angles. */
@@ -18,13 +16,20 @@ export function roundToDecimals(value: number, decimalCount: number): number {
   return Number(value.toFixed(decimalCount)) + 0;
 }
 
+/** Constructing an `Intl.DateTimeFormat` is slow, so this happens once, on first use. */
+function createDateFormat(localeTag: string, options: Intl.DateTimeFormatOptions): Formatter["formatDate"] {
+  let dateFormat: Intl.DateTimeFormat | undefined;
+  return (calendarDate) => {
+    // A fixed time zone keeps the day correct after the device's zone changes.
+    dateFormat ??= new Intl.DateTimeFormat(localeTag, { ...options, timeZone: "UTC" });
+    const date = new Date(`${calendarDate}T12:00:00Z`);
+    return Number.isNaN(date.getTime()) ? calendarDate : dateFormat.format(date);
+  };
+}
+
 export function createFormatter(localeTag: string, anglePrecision: number): Formatter {
   // Intl.NumberFormat crosses into native code on Hermes, which is too slow for values that follow a drag.
   const decimalSeparator = new Intl.NumberFormat(localeTag).format(1.5).charAt(1);
-  const dayAndMonth = { day: "numeric", month: "short" } as const;
-  const formatLocalDate = (calendarDate: string, options: Intl.DateTimeFormatOptions): string =>
-    convertToLocalNoon(calendarDate).toLocaleDateString(localeTag, options);
-
   return {
     anglePrecision,
     formatNumber: (value, decimalCount) =>
@@ -32,7 +37,7 @@ export function createFormatter(localeTag: string, anglePrecision: number): Form
         .toFixed(decimalCount)
         .replace("-", "−")
         .replace(".", decimalSeparator),
-    formatDate: (calendarDate) => formatLocalDate(calendarDate, { ...dayAndMonth, year: "numeric" }),
-    formatDayAndMonth: (calendarDate) => formatLocalDate(calendarDate, dayAndMonth),
+    formatDate: createDateFormat(localeTag, { day: "numeric", month: "short", year: "numeric" }),
+    formatDayAndMonth: createDateFormat(localeTag, { day: "numeric", month: "short" }),
   };
 }

@@ -1,17 +1,17 @@
 import type { AppServices } from "../../core/services/app-services";
+import type { DatabaseService } from "../../core/services/core-services";
 import { desktopArchiver } from "./archive/desktop-archiver";
 import { createCanvasServices } from "./canvas/create-canvas-services";
 import { copyBundledAsset } from "./core/copy-bundled-asset";
-import { createDesktopDatabase } from "./core/desktop-database";
 import { DesktopDateField } from "./core/desktop-date-field";
 import { desktopFileStore } from "./core/desktop-file-store";
 import { resolveImageUri } from "./core/resolve-image-uri";
 import { createExportServices } from "./export/create-export-services";
 import { createImageServices } from "./image/create-image-services";
 
-export function createDesktopServices(): AppServices {
+export function createDesktopServices(database: DatabaseService): AppServices {
   return {
-    database: createDesktopDatabase(),
+    database,
     fileStore: desktopFileStore,
     archiver: desktopArchiver,
     locale: { getLanguageTags: () => navigator.languages },

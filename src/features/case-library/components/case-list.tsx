@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState, type ReactElement } from "react";
+import { useEffect, useRef, type ReactElement } from "react";
 import { FlatList, StyleSheet, useWindowDimensions, View, type DimensionValue } from "react-native";
 import { useWindowLayout } from "../../../hooks/use-window-layout";
 import { sizes, spacing } from "../../../theme/tokens";
@@ -9,6 +9,11 @@ import { CaseRow } from "./case-row";
 
 const MIN_COLUMN_WIDTH = 370;
 const CELL_PADDING = 5;
+const MIN_ROW_HEIGHT = 100;
+/** The header and the bottom bar together. */
+const MIN_BARS_HEIGHT = 180;
+/** Rows out of view render in small batches, between which the app responds to touches. */
+const BATCH_ROW_COUNT = 4;
 
 interface CaseListProps {
   /** A change of filter scrolls the list to its start. */
@@ -19,12 +24,12 @@ interface CaseListProps {
 }
 
 export function CaseList({ filter, summaries, emptyState, onEndReached }: CaseListProps): ReactElement {
-  const { width } = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
   const { isWide } = useWindowLayout();
-  const [isLaidOut, setIsLaidOut] = useState(false);
-  const SwipeToDelete = useSwipeToDelete(isLaidOut);
+  const SwipeToDelete = useSwipeToDelete();
   const columnCount = isWide ? Math.floor(Math.min(width, sizes.contentMaxWidth) / MIN_COLUMN_WIDTH) : 1;
   const cellWidth: DimensionValue = `${100 / columnCount}%`;
+  const visibleRowCount = Math.max(1, Math.ceil((height - MIN_BARS_HEIGHT) / MIN_ROW_HEIGHT));
   const listRef = useRef<FlatList<CaseSummary>>(null);
 
   useEffect(() => {
@@ -45,7 +50,8 @@ export function CaseList({ filter, summaries, emptyState, onEndReached }: CaseLi
       )}
       ListEmptyComponent={emptyState}
       onEndReached={onEndReached}
-      onLayout={() => setIsLaidOut(true)}
+      initialNumToRender={visibleRowCount}
+      maxToRenderPerBatch={BATCH_ROW_COUNT}
       windowSize={5}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}

@@ -16,6 +16,9 @@ interface CaseRowProps {
   SwipeToDelete: ComponentType<SwipeToDeleteProps> | undefined;
 }
 
+/** On a phone, every shape of an icon is a native view. An invisible button needs none. */
+const EmptyIcon = (): null => null;
+
 /** A finger swipes to delete, a screen reader has an action, and hover or keyboard focus shows a button. */
 export const CaseRow = memo(function CaseRow({ summary, SwipeToDelete }: CaseRowProps): ReactElement {
   const { t } = useTranslation("cases");
@@ -51,7 +54,7 @@ export const CaseRow = memo(function CaseRow({ summary, SwipeToDelete }: CaseRow
         style={[styles.deleteButton, !isButtonVisible && styles.invisible]}
       >
         <IconButton
-          icon={Trash}
+          icon={isButtonVisible ? Trash : EmptyIcon}
           variant="outlined"
           color="danger"
           label={t("library.deleteCase")}

@@ -5,17 +5,16 @@ import type * as SwipeModule from "../components/swipe-to-delete";
 const LOAD_DELAY_MS = 500;
 
 /** Returns the swipe component once it has loaded. It needs Reanimated, which would slow down start-up. */
-export function useSwipeToDelete(isListLaidOut: boolean): typeof SwipeModule.SwipeToDelete | undefined {
+export function useSwipeToDelete(): typeof SwipeModule.SwipeToDelete | undefined {
   const [swipeModule, setSwipeModule] = useState<typeof SwipeModule>();
 
   useEffect(() => {
-    if (!isListLaidOut) return;
     const timeoutId = setTimeout(
       () => void import("../components/swipe-to-delete").then(setSwipeModule),
       LOAD_DELAY_MS,
     );
     return () => clearTimeout(timeoutId);
-  }, [isListLaidOut]);
+  }, []);
 
   return swipeModule?.SwipeToDelete;
 }

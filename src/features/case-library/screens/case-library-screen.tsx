@@ -6,20 +6,18 @@ import { Button } from "../../../components/button";
 import { MessageState } from "../../../components/message-state";
 import { QueryState } from "../../../components/query-state";
 import { Screen } from "../../../components/screen";
-import { useDatabaseQuery } from "../../../core/storage/database-query";
 import type { ScreenProps } from "../../../navigation/routes";
-import { countCases } from "../../cases/data/case-repository";
 import { CaseList } from "../components/case-list";
 import { EmptyLibrary } from "../components/empty-library";
 import { FilterBar } from "../components/filter-bar";
 import { LibraryHeader } from "../components/library-header";
 import { EMPTY_FILTER, isFilterEmpty } from "../domain/case-filter";
-import { useCaseSummaries } from "../hooks/use-case-summaries";
+import { useCaseCount, useCaseSummaries } from "../hooks/library-queries";
 
 export default function CaseLibraryScreen({ navigation }: ScreenProps<"CaseLibrary">): ReactElement {
   const { t } = useTranslation("cases");
   const [filter, setFilter] = useState(EMPTY_FILTER);
-  const countQuery = useDatabaseQuery(["caseCount"], countCases);
+  const countQuery = useCaseCount();
   const listQuery = useCaseSummaries(filter);
   const caseCount = countQuery.data ?? 0;
   const openCaseEditor = (): void => navigation.navigate("CaseEditor");

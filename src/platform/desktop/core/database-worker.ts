@@ -15,23 +15,26 @@ let hasLock = false;
 let filePool: SAHPoolUtil;
 let database: Database;
 
+/** The worker holds the lock until it ends, and so for as long as it holds its file handles. */
+function acquireLock(): Promise<boolean> {
+  return new Promise((resolve) => {
+    navigator.locks
+      .request(LOCK_NAME, { signal: AbortSignal.timeout(LOCK_TIMEOUT_MS) }, () => {
+        resolve(true);
+        return new Promise(() => undefined);
+      })
+      .catch(() => resolve(false));
+  });
+}
+
 /** SQLite runs in a worker because OPFS offers synchronous access only there. */
 const databaseWorker = {
-  /** The worker holds the lock until it ends, and so for as long as it holds its file handles. */
-  async acquireLock(): Promise<boolean> {
-    hasLock ||= await new Promise<boolean>((resolve) => {
-      navigator.locks
-        .request(LOCK_NAME, { signal: AbortSignal.timeout(LOCK_TIMEOUT_MS) }, () => {
-          resolve(true);
-          return new Promise(() => undefined);
-        })
-        .catch(() => resolve(false));
-    });
+  /** Resolves with false when another window holds the lock. */
+  async installFileSystem(): Promise<boolean> {
+    // Without the lock the installation would fail, and a failed one deletes the storage directory.
+    hasLock ||= await acquireLock();
+    if (hasLock) filePool = await (await sqliteModule).installOpfsSAHPoolVfs({ directory: "database" });
     return hasLock;
-  },
-  /** The caller must hold the database lock: a failed installation deletes the storage directory. */
-  async installFileSystem(): Promise<void> {
-    filePool = await (await sqliteModule).installOpfsSAHPoolVfs({ directory: "database" });
   },
   hasDatabaseFile: (): boolean => filePool.getFileNames().includes(DATABASE_PATH),
   deleteDatabaseFile(): void {

@@ -15,14 +15,18 @@ async function requestPersistentStorage(): Promise<void> {
 
 export function createDesktopDatabase(): DatabaseService {
   const worker = wrap<DatabaseWorker>(new Worker(new URL("./database-worker.ts", import.meta.url)));
+  // The first attempt starts at once. Its failure is reported to the first caller, who may try again.
+  let firstAttempt: Promise<boolean> | null = worker.installFileSystem();
+  firstAttempt.catch(() => undefined);
   let isInstalled = false;
 
   async function installFileSystem(): Promise<void> {
     if (isInstalled) return;
     await requestPersistentStorage();
-    if (!(await worker.acquireLock())) throw new DatabaseLockedError();
-    await worker.installFileSystem();
-    isInstalled = true;
+    const attempt = firstAttempt ?? worker.installFileSystem();
+    firstAttempt = null;
+    isInstalled = await attempt;
+    if (!isInstalled) throw new DatabaseLockedError();
   }
 
   return {
