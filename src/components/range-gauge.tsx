@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { View, type DimensionValue } from "react-native";
+import { View, type DimensionValue, type TextStyle } from "react-native";
 import { createStylesHook } from "../theme/surface";
 import { radii, spacing } from "../theme/tokens";
 import { AppText } from "./app-text";
@@ -19,8 +19,17 @@ interface RangeGaugeProps {
   isOutOfRange: boolean;
 }
 
-/** Fits three characters. A phone wraps a number that is wider than its label. */
-const MIN_END_LABEL_WIDTH = 24;
+/**
+ * Centers a label on its tick. An end label occupies half an interval and overlaps its neighbor with
+ * the other half, because a phone wraps a number that is wider than its label.
+ */
+function getLabelStyle(index: number, intervalCount: number): TextStyle {
+  const width: DimensionValue = `${100 / intervalCount}%`;
+  const overlap: DimensionValue = `${-50 / intervalCount}%`;
+  if (index === 0) return { width, marginRight: overlap, textAlign: "left" };
+  if (index === intervalCount) return { width, marginLeft: overlap, textAlign: "right" };
+  return { width, textAlign: "center" };
+}
 
 /** A graduated scale with the reference band and a marker. The adjacent text carries the same information. */
 export function RangeGauge({ scale, band, value, isOutOfRange }: RangeGaugeProps): ReactElement {
@@ -49,7 +58,7 @@ export function RangeGauge({ scale, band, value, isOutOfRange }: RangeGaugeProps
             variant="small"
             color="textMuted"
             maxFontSizeMultiplier={1.2}
-            style={[styles.label, index === 0 && styles.firstLabel, index === lastIndex && styles.lastLabel]}
+            style={getLabelStyle(index, lastIndex)}
           >
             {label}
           </AppText>
@@ -89,7 +98,4 @@ const useStyles = createStylesHook((palette) => ({
   },
   markerOutOfRange: { backgroundColor: palette.warning },
   labels: { flexDirection: "row" },
-  label: { flex: 2, textAlign: "center" },
-  firstLabel: { flex: 1, minWidth: MIN_END_LABEL_WIDTH, textAlign: "left" },
-  lastLabel: { flex: 1, minWidth: MIN_END_LABEL_WIDTH, textAlign: "right" },
 }));
