@@ -14,6 +14,7 @@ import { useAppNavigation } from "../../../navigation/routes";
 import { spacing } from "../../../theme/tokens";
 import { STAGES, type CaseImage, type Stage } from "../../images/domain/case-image";
 import type { CaseContents } from "../../report/domain/case-contents";
+import { sortByImport } from "../domain/case-records";
 import { EmptySection } from "./empty-section";
 import { ImageTile } from "./image-tile";
 
@@ -28,8 +29,7 @@ interface StageImagesProps {
 /** Spans only the columns that its images fill, so that small stages share a row. */
 function StageImages({ stage, images }: StageImagesProps): ReactElement | null {
   const { t } = useTranslation();
-  // Newest first, so that an added image is never on a later page.
-  const stageImages = images.filter((image) => image.stage === stage).reverse();
+  const stageImages = images.filter((image) => image.stage === stage);
   if (stageImages.length === 0) return null;
   // A pair of images fills its row.
   const columnCount = images.length === 2 ? 2 : 3;
@@ -39,11 +39,11 @@ function StageImages({ stage, images }: StageImagesProps): ReactElement | null {
       <AppText role="heading" aria-level={3} variant="label" color="textMuted">
         {joinDetails([t(`stages.${stage}`), stageImages.length > 1 ? String(stageImages.length) : null])}
       </AppText>
-      <PagedItems items={stageImages} initialCount={columnCount * INITIAL_ROW_COUNT}>
+      <PagedItems items={sortByImport(stageImages)} initialCount={columnCount * INITIAL_ROW_COUNT}>
         {(visibleImages) => (
           <TileGrid columnCount={columnSpan}>
-            {visibleImages.map((image, index) => (
-              <ImageTile key={image.id} image={image} position={stageImages.length - index} />
+            {visibleImages.map((image) => (
+              <ImageTile key={image.id} image={image} position={stageImages.indexOf(image) + 1} />
             ))}
           </TileGrid>
         )}

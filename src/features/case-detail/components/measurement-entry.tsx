@@ -58,6 +58,9 @@ export function MeasurementEntry({ records, contents }: MeasurementEntryProps): 
               onPress={() => navigation.navigate("Practice", { referenceId: id })}
             />
           )}
+          {role !== "reference" && !hasCalibratedLength && (
+            <Button variant="link" label={t("caseDetail:measurements.show")} onPress={openMeasurement} />
+          )}
           {hasCalibratedLength && (
             <AppText variant="caption" color="textMuted">
               {describeCalibrationSource(image.calibration, t, context.formatter)}

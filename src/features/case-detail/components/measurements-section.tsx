@@ -5,7 +5,7 @@ import { PagedItems } from "../../../components/paged-items";
 import { Section } from "../../../components/section";
 import { useAppNavigation } from "../../../navigation/routes";
 import type { CaseContents } from "../../report/domain/case-contents";
-import { listMeasurementRecords } from "../domain/case-records";
+import { listMeasurementRecords, sortByImport } from "../domain/case-records";
 import { EmptySection } from "./empty-section";
 import { MeasurementEntry } from "./measurement-entry";
 
@@ -15,7 +15,7 @@ const INITIAL_MEASUREMENT_COUNT = 6;
 export function MeasurementsSection({ contents }: { contents: CaseContents }): ReactElement {
   const { t } = useTranslation("caseDetail");
   const navigation = useAppNavigation();
-  const newestImage = contents.images.at(-1);
+  const [newestImage] = sortByImport(contents.images);
 
   function startMeasurement(): void {
     if (newestImage) navigation.navigate("Workspace", { imageId: newestImage.id });

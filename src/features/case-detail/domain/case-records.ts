@@ -11,6 +11,11 @@ export interface MeasurementRecords {
   age: number | null;
 }
 
+/** Returns the newest import first. The images of one import keep the order of their review. */
+export function sortByImport(images: readonly CaseImage[]): CaseImage[] {
+  return [...images].sort((first, second) => Date.parse(second.createdAt) - Date.parse(first.createdAt));
+}
+
 /** Returns each measurement with the records that its wording depends on, newest image first. */
 export function listMeasurementRecords(contents: CaseContents): MeasurementRecords[] {
   const { age } = contents.caseRecord;

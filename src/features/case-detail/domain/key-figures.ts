@@ -85,11 +85,20 @@ function summarizePlan(records: PlanRecords, i18n: I18n, formatter: Formatter): 
   };
 }
 
-/** Summarizes the newest plan or, without a plan, the newest measurement that is not a practice attempt. */
+/** Of the results on the last measured image, returns the newest of those with the most values. */
+function findMainResult(measurements: readonly Measurement[]): Measurement | undefined {
+  const results = listResults(measurements);
+  const imageResults = results.filter(({ imageId }) => imageId === results.at(-1)?.imageId);
+  const countValues = ({ values }: Measurement): number => Object.keys(values).length;
+  const maxValueCount = Math.max(...imageResults.map(countValues));
+  return imageResults.filter((result) => countValues(result) === maxValueCount).at(-1);
+}
+
+/** Summarizes the newest plan or, without a plan, a measurement that is not a practice attempt. */
 export function getKeyFigures(contents: CaseContents, i18n: I18n, formatter: Formatter): KeyFigures | null {
   const [planRecords] = listPlanRecords(contents);
   if (planRecords !== undefined) return summarizePlan(planRecords, i18n, formatter);
-  const newestResult = listResults(contents.measurements).at(-1);
-  const records = listMeasurementRecords(contents).find(({ measurement }) => measurement === newestResult);
+  const mainResult = findMainResult(contents.measurements);
+  const records = listMeasurementRecords(contents).find(({ measurement }) => measurement === mainResult);
   return records === undefined ? null : summarizeMeasurement(records, i18n, formatter);
 }

@@ -16,14 +16,23 @@ interface ScoreFieldProps {
   max: number;
   /** The step of the slider. The buttons step by 1. */
   sliderStep: number;
+  /** The value that either button gives to an unset score. */
+  startValue: number;
   formatValue: (value: number) => string;
 }
 
 /** A whole number from 0 to `max`. It stays null until the user sets it, because 0 is a real score. */
-export function ScoreField({ name, label, max, sliderStep, formatValue }: ScoreFieldProps): ReactElement {
+export function ScoreField({
+  name,
+  label,
+  max,
+  sliderStep,
+  startValue,
+  formatValue,
+}: ScoreFieldProps): ReactElement {
   const { t } = useTranslation("followUps");
   const { value, onChange } = useFormField<number | null>(name);
-  const stepValue = (difference: number): void => onChange(value === null ? 0 : value + difference);
+  const stepValue = (difference: number): void => onChange(value === null ? startValue : value + difference);
   return (
     <View>
       <View style={styles.row}>

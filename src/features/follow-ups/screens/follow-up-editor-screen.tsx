@@ -72,6 +72,7 @@ export default function FollowUpEditorScreen({ route }: ScreenProps<"FollowUpEdi
           label={t("followUps:fields.rom")}
           max={MAX_ROM_DEG}
           sliderStep={5}
+          startValue={MAX_ROM_DEG / 2}
           formatValue={(value) => t("followUps:romValue", { value })}
         />
         <ScoreField
@@ -79,6 +80,7 @@ export default function FollowUpEditorScreen({ route }: ScreenProps<"FollowUpEdi
           label={t("followUps:fields.pain")}
           max={MAX_PAIN}
           sliderStep={1}
+          startValue={0}
           formatValue={(value) => t("followUps:painValue", { value, max: MAX_PAIN })}
         />
         <FormTextField

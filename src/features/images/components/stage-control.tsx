@@ -12,10 +12,9 @@ interface StageControlProps {
 }
 
 export function StageControl({ stage, imageCount, onChange }: StageControlProps): ReactElement {
-  const { t } = useTranslation(["common", "images"]);
-  const label =
-    imageCount > 1 ? t("images:fields.sharedStage", { total: imageCount }) : t("images:fields.stage");
-  const options = STAGES.map((value) => ({ value, label: t(`stages.${value}`) }));
+  const { t } = useTranslation("images");
+  const label = imageCount > 1 ? t("fields.sharedStage", { total: imageCount }) : t("fields.stage");
+  const options = STAGES.map((value) => ({ value, label: t(`shortStages.${value}`) }));
   return (
     <FieldFrame label={label}>
       <SegmentedControl label={label} options={options} value={stage} onChange={onChange} />

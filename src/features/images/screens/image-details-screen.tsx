@@ -54,7 +54,7 @@ export default function ImageDetailsScreen({ route }: ScreenProps<"ImageDetails"
       }}
     >
       <ImageThumbnail
-        path={image.filePath}
+        path={image.thumbPath}
         label={t("images:review.preview")}
         resizeMode="contain"
         style={styles.preview}

@@ -1,4 +1,5 @@
 import DatabaseBackup from "lucide-react-native/icons/database-backup";
+import FlaskConical from "lucide-react-native/icons/flask-conical";
 import FolderInput from "lucide-react-native/icons/folder-input";
 import Info from "lucide-react-native/icons/info";
 import PenLine from "lucide-react-native/icons/pen-line";
@@ -17,16 +18,18 @@ import { convertToCalendarDate } from "../../../core/i18n/calendar-date";
 import { useFormatter, usePreferences } from "../../../core/preferences/preferences-provider";
 import type { ScreenProps } from "../../../navigation/routes";
 import { spacing } from "../../../theme/tokens";
+import { useAddSampleCase } from "../../sample-case/hooks/use-add-sample-case";
 import { DeleteAllRow } from "../components/delete-all-row";
 import { LanguageRow } from "../components/language-row";
 import { PrecisionRow } from "../components/precision-row";
 import { useUpdatePreferences } from "../hooks/use-update-preferences";
 
 export default function SettingsScreen({ navigation }: ScreenProps<"Settings">): ReactElement {
-  const { t } = useTranslation(["settings", "cases"]);
+  const { t } = useTranslation(["settings", "cases", "sample"]);
   const { formatDate } = useFormatter();
   const { stylusOnly, lastBackupAt } = usePreferences();
   const updatePreferences = useUpdatePreferences();
+  const { addSampleCase, isAdding } = useAddSampleCase();
   const backupDescription =
     lastBackupAt === null
       ? t("backup.never")
@@ -70,6 +73,13 @@ export default function SettingsScreen({ navigation }: ScreenProps<"Settings">):
           <Section title={t("sections.general")}>
             <RowGroup>
               <LanguageRow />
+              <ListRow
+                icon={FlaskConical}
+                title={t("sample:add")}
+                description={t("sampleDescription")}
+                isDisabled={isAdding}
+                onPress={addSampleCase}
+              />
               <ListRow
                 icon={Info}
                 title={t("about.title")}

@@ -68,6 +68,12 @@ test("qualifies a wedge that rests on detector spacing", async () => {
   expect(scaleWarning).toMatch(/detector/);
 });
 
+test("a later single value does not displace the limb alignment of its image", async () => {
+  const length = buildMeasurement(image, { tool: "lineLength" });
+
+  expect((await summarizeCase({ measurements: [measurement, length] })).measurement).toBe(measurement);
+});
+
 test("ignores a practice attempt", async () => {
   const attempt = buildMeasurement(image, { role: "practice", referenceId: measurement.id });
 

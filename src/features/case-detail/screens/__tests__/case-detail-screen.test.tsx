@@ -68,10 +68,10 @@ test("renders 6 of 100 images at first", async () => {
   expect(await screen.findAllByLabelText(/^Pre-op image/)).toHaveLength(6);
 });
 
-test("reveals older images on request", async () => {
+test("reveals further images on request", async () => {
   await openCase({ images: Array.from({ length: 8 }, () => buildImage(caseRecord)) });
 
   await pressButtons("Show 2 more");
 
-  expect(screen.getByLabelText("Pre-op image 1")).toBeOnTheScreen();
+  expect(screen.getByLabelText("Pre-op image 8")).toBeOnTheScreen();
 });

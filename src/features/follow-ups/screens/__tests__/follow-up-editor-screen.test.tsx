@@ -61,6 +61,14 @@ test("releasing an unset slider at its start stores 0", async () => {
   expect(await saveAndListFollowUps(database)).toMatchObject([{ pain: 0 }]);
 });
 
+test("a step button starts an unset range of motion at 90°", async () => {
+  await openEditor();
+
+  await pressButtons("Range of motion: increase");
+
+  expect(screen.getByText("90°")).toBeOnTheScreen();
+});
+
 test("a stored score can be unset", async () => {
   const followUp = buildFollowUp(caseRecord, { pain: 3 });
   const database = await openEditor({ followUps: [followUp] }, /14 Dec 2026/);

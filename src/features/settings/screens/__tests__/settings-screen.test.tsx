@@ -52,6 +52,14 @@ test("opens Import case", async () => {
   expect(await screen.findByRole("heading", { name: "Import case" })).toBeOnTheScreen();
 });
 
+test("adds the sample to a library that has cases", async () => {
+  await renderApp({ cases: [buildCase()] });
+
+  await pressButtons("Settings", /^Try a sample case/);
+
+  expect(await screen.findByRole("heading", { name: "Sample: varus knee" })).toBeOnTheScreen();
+});
+
 test("Delete all data stays disabled for another word", async () => {
   await renderApp();
   await pressButtons("Settings", "Delete all data");
