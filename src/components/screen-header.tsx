@@ -39,7 +39,7 @@ export function ScreenHeader({ title, subtitle, isTransparent, children }: Scree
             </AppText>
           )}
           {subtitle !== undefined && (
-            <AppText variant="caption" color="textSecondary" numberOfLines={1}>
+            <AppText variant="caption" color="textSecondary" numberOfLines={2}>
               {subtitle}
             </AppText>
           )}

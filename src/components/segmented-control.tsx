@@ -12,6 +12,10 @@ interface SegmentedControlProps<Value> extends ChoiceProps<Value> {
   style?: StyleProp<ViewStyle>;
 }
 
+const SEGMENT_INSET = 3;
+/** The width of a segment beyond that of its label. */
+export const SEGMENT_PADDING_WIDTH = 2 * (SEGMENT_INSET + spacing.sm);
+
 export function SegmentedControl<Value extends string | number>({
   label,
   options,
@@ -60,7 +64,7 @@ const useStyles = createStylesHook((palette) => ({
   touchTarget: {
     minHeight: sizes.touchTarget,
     minWidth: sizes.touchTarget,
-    padding: 3,
+    padding: SEGMENT_INSET,
     borderRadius: radii.field,
   },
   segment: {

@@ -19,12 +19,15 @@ interface ToastContent {
 const CONFIRMATION_DURATION_MS = 3000;
 const ERROR_DURATION_MS = 10_000;
 
+function isConfirmation({ tone, action }: Omit<ToastContent, "message">): boolean {
+  return tone === "success" && action === undefined;
+}
+
 export function showToast(content: ToastContent): void {
-  const isConfirmation = content.tone === "success" && content.action === undefined;
   Toast.show({
     type: "message",
     props: content,
-    visibilityTime: isConfirmation ? CONFIRMATION_DURATION_MS : ERROR_DURATION_MS,
+    visibilityTime: isConfirmation(content) ? CONFIRMATION_DURATION_MS : ERROR_DURATION_MS,
   });
   AccessibilityInfo.announceForAccessibility(content.message);
 }
@@ -41,7 +44,7 @@ function ToastCard({ tone, message, action }: ToastContent): ReactElement {
 
   return (
     <SurfaceContext value="dark">
-      <View style={styles.card}>
+      <View style={[styles.card, isConfirmation({ tone, action }) && styles.confirmation]}>
         <Icon icon={tone === "success" ? CircleCheck : CircleAlert} color={tone} />
         <AppText role="alert" style={styles.message}>
           {message}
@@ -75,5 +78,7 @@ const styles = StyleSheet.create({
     borderColor: palettes.dark.outline,
     borderRadius: radii.button,
   },
+  // Covers the header instead of the radiograph, and lets taps reach the header's buttons.
+  confirmation: { top: -(sizes.header + spacing.xs), pointerEvents: "none" },
   message: { flexShrink: 1, paddingVertical: spacing.md },
 });
