@@ -179,7 +179,7 @@ function deriveSchwabModifiers(results: readonly Measurement[], context: ValueCo
     },
   ] as const;
   const grades = modifiers.flatMap(({ name, value, scale }) =>
-    value === null ? [] : [`${name}: ${classifyValue(value, scale)}`],
+    value === null ? [] : [`${name} (${classifyValue(value, scale)})`],
   );
   if (grades.length === 0) return [];
   return attributeFinding(

@@ -115,8 +115,8 @@ export const PlanDetails = memo(function PlanDetails(): ReactElement {
       {!isPlaced && <SourceAngles />}
       {isPlaced && (
         <>
-          <AlignmentDetails />
           <DeformityNote />
+          <AlignmentDetails />
           <SegmentWidthControl />
         </>
       )}

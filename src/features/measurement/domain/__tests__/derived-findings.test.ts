@@ -129,11 +129,11 @@ describe("sagittal balance", () => {
   });
 
   test("grades the three SRS-Schwab modifiers", () => {
-    expect(findText("schwabModifiers", spine)).toBe("PI − LL: + · SVA: ++ · PT: 0");
+    expect(findText("schwabModifiers", spine)).toBe("PI − LL (+) · SVA (++) · PT (0)");
   });
 
   test("does not grade an SVA in pixels", () => {
-    expect(findText("schwabModifiers", spine, { isCalibrated: false })).toBe("PI − LL: + · PT: 0");
+    expect(findText("schwabModifiers", spine, { isCalibrated: false })).toBe("PI − LL (+) · PT (0)");
   });
 
   test("does not grade a child", () => {
