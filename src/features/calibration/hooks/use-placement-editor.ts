@@ -1,18 +1,9 @@
 import { useEffect, useState } from "react";
 import type { Point } from "../../../core/geometry/point";
 import { expandRect, getBoundingRect } from "../../../core/geometry/rect";
-import type { HistoryControls } from "../../canvas/components/canvas-screen";
 import type { ImageCanvasProps } from "../../canvas/components/image-canvas";
-import {
-  canRedo,
-  canUndo,
-  createHistory,
-  getCommittedState,
-  recordEdit,
-  redoEdit,
-  replacePresent,
-  undoEdit,
-} from "../../canvas/domain/history";
+import { createHistory, getCommittedState, recordEdit, replacePresent } from "../../canvas/domain/history";
+import { createHistoryControls, type HistoryControls } from "../../canvas/domain/history-controls";
 import {
   getNextKey,
   movePoint,
@@ -73,12 +64,7 @@ export function usePlacementEditor<Key extends string>(
     placement,
     committedPlacement: getCommittedState(history),
     nextKey,
-    historyControls: {
-      canUndo: canUndo(history),
-      canRedo: canRedo(history),
-      onUndo: () => setHistory(undoEdit),
-      onRedo: () => setHistory(redoEdit),
-    },
+    historyControls: createHistoryControls(history, setHistory),
     canvasProps: {
       viewport,
       handles: keys.flatMap((key) =>

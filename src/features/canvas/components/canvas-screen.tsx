@@ -8,15 +8,9 @@ import { Screen } from "../../../components/screen";
 import { ScreenHeader } from "../../../components/screen-header";
 import { useServices } from "../../../core/services/services-context";
 import { useWindowLayout } from "../../../hooks/use-window-layout";
+import type { HistoryControls } from "../domain/history-controls";
 import { useKeyCommands } from "../hooks/use-key-commands";
 import { CanvasPanel, type PanelContent } from "./canvas-panel";
-
-export interface HistoryControls {
-  canUndo: boolean;
-  canRedo: boolean;
-  onUndo: () => void;
-  onRedo: () => void;
-}
 
 interface CanvasScreenProps extends PanelContent {
   title: string;

@@ -23,6 +23,7 @@ import {
   type EditPhase,
   type History,
 } from "../../canvas/domain/history";
+import { createHistoryControls } from "../../canvas/domain/history-controls";
 import { getImageRect, type CanvasImage } from "../../canvas/domain/scene";
 import { useViewport } from "../../canvas/hooks/use-viewport";
 import {
@@ -36,7 +37,6 @@ import {
   type RedactionState,
   type RedactionTarget,
 } from "../domain/redaction";
-import { createHistoryControls } from "./history-controls";
 
 /** Names are printed at the edges of an image, where handles need room. */
 const VIEW_MARGIN_FRACTION = 0.05;

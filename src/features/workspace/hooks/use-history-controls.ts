@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { requestChoice, requestConfirmation } from "../../../components/modals/request-choice";
 import { useCommand } from "../../../hooks/use-command";
-import type { HistoryControls } from "../../canvas/components/canvas-screen";
+import type { HistoryControls } from "../../canvas/domain/history-controls";
 import { canRedo, canUndo } from "../../canvas/domain/history";
 import { describePatchEffects } from "../domain/describe-patch-effects";
 import type { PatchEffects } from "../domain/measurement-patch";

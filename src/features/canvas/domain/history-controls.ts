@@ -1,5 +1,11 @@
-import type { HistoryControls } from "../../canvas/components/canvas-screen";
-import { canRedo, canUndo, redoEdit, undoEdit, type History } from "../../canvas/domain/history";
+import { canRedo, canUndo, redoEdit, undoEdit, type History } from "./history";
+
+export interface HistoryControls {
+  canUndo: boolean;
+  canRedo: boolean;
+  onUndo: () => void;
+  onRedo: () => void;
+}
 
 export function createHistoryControls<State>(
   history: History<State>,
