@@ -12,6 +12,7 @@ import { useCanvasEvents, type ActiveMark, type CanvasHandlers } from "../hooks/
 import { useCanvasLabels } from "../hooks/use-canvas-labels";
 import { useFrozenValue } from "../hooks/use-frozen-value";
 import { useNudge } from "../hooks/use-nudge";
+import { usePointActions } from "../hooks/use-point-actions";
 import { useDisplaySettings } from "../store/display-store";
 import type { SettledView, Viewport } from "../store/viewport";
 import { CanvasControls, type CanvasSlots, type OpenControl } from "./canvas-controls";
@@ -89,6 +90,7 @@ export function CanvasContent(props: CanvasContentProps & LoadedProps): ReactEle
     image,
     onDragHandle,
   );
+  const actionProps = usePointActions(props, canNudge ? nudgeHandle : undefined);
 
   const isDrawingStroke = mark?.target.kind === "drawing" && drawing?.kind === "stroke";
   const hasLoupe = mark ? !isDrawingStroke && !selectedHandle?.dragRect : openControl === "nudge";
@@ -139,6 +141,7 @@ export function CanvasContent(props: CanvasContentProps & LoadedProps): ReactEle
         handles={onDragHandle ? settledHandles : EMPTY_LIST}
         canPlace={isPlacing}
         canDraw={drawing !== undefined}
+        actionProps={actionProps}
         onEvent={handleEvent}
       />
       {props.hasControls !== false && (
@@ -155,6 +158,7 @@ export function CanvasContent(props: CanvasContentProps & LoadedProps): ReactEle
           topLeft={props.topLeft}
           topRight={props.topRight}
           bottomLeft={props.bottomLeft}
+          hint={props.hint}
         />
       )}
       <Loupe position={loupePosition} color={selectedHandle?.color ?? placementColor} projection={projection}>

@@ -5,7 +5,6 @@ import Scan from "lucide-react-native/icons/scan";
 import { memo, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Platform, StyleSheet, View } from "react-native";
-import { AppText } from "../../../components/app-text";
 import { IconButton } from "../../../components/icon-button";
 import type { Size } from "../../../core/geometry/rect";
 import { spacing } from "../../../theme/tokens";
@@ -15,8 +14,8 @@ import type { NudgeHandler } from "../hooks/use-nudge";
 import { useStylusMode } from "../hooks/use-stylus-mode";
 import { useDisplaySettings } from "../store/display-store";
 import { useStylusStore } from "../store/stylus-store";
+import { CanvasHint } from "./canvas-hint";
 import { DisplayControls } from "./display-controls";
-import { floatingStyles } from "./floating-styles";
 import { NudgePad } from "./nudge-pad";
 
 /** Content that floats over the canvas. Labels stay clear of it. */
@@ -27,6 +26,7 @@ export interface CanvasSlots {
   /** Beside the buttons. */
   topRight?: ReactNode;
   bottomLeft?: ReactNode;
+  hint?: string;
 }
 
 export type OpenControl = "display" | "nudge" | null;
@@ -50,7 +50,8 @@ export const CanvasControls = memo(function CanvasControls(props: CanvasControls
   const { filePath, viewportHeight, canNudge, openControl, onOpenControl, onCornerLayout } = props;
   const { t } = useTranslation("canvas");
   const stylusMode = useStylusMode();
-  const isHintVisible = useStylusStore((state) => state.isHintVisible);
+  const isStylusHintVisible = useStylusStore((state) => state.isHintVisible);
+  const hint = isStylusHintVisible && stylusMode.isOn ? t("stylus.hint") : props.hint;
   const isAdjusted = useDisplaySettings(filePath) !== DEFAULT_DISPLAY_SETTINGS;
   const hasBlendModes = Platform.OS !== "android" || Platform.Version >= MIN_BLEND_MODE_API_LEVEL;
   const hasTwoColumns = viewportHeight < MIN_COLUMN_HEIGHT;
@@ -116,7 +117,7 @@ export const CanvasControls = memo(function CanvasControls(props: CanvasControls
       )}
       {renderCorner(
         "bottomRight",
-        canNudge && (
+        canNudge && openControl !== "display" && (
           <>
             {openControl === "nudge" && <NudgePad onNudge={props.onNudge} />}
             <IconButton
@@ -128,13 +129,7 @@ export const CanvasControls = memo(function CanvasControls(props: CanvasControls
           </>
         ),
       )}
-      {isHintVisible && stylusMode.isOn && (
-        <View style={[floatingStyles.card, styles.hint]}>
-          <AppText role="alert" variant="caption">
-            {t("stylus.hint")}
-          </AppText>
-        </View>
-      )}
+      {hint !== undefined && openControl !== "display" && <CanvasHint text={hint} />}
     </>
   );
 });
@@ -153,13 +148,4 @@ const styles = StyleSheet.create({
   bottomRight: { bottom: CORNER_MARGIN, right: CORNER_MARGIN },
   group: { gap: spacing.sm, pointerEvents: "box-none" },
   columns: { flexDirection: "row-reverse" },
-  hint: {
-    position: "absolute",
-    bottom: CORNER_MARGIN,
-    left: CORNER_MARGIN,
-    maxWidth: "76%",
-    paddingHorizontal: spacing.md,
-    paddingVertical: spacing.sm,
-    pointerEvents: "none",
-  },
 });

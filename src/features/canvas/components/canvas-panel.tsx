@@ -14,6 +14,8 @@ export interface PanelContent {
   panel: ReactNode;
   /** Follows `panel`: always in the side panel, and in the bottom panel once the user expands it. */
   details?: ReactNode;
+  /** Replaces `details` while they are hidden. */
+  summary?: ReactNode;
   /** Stays visible under the scrolling content. */
   footer?: ReactNode;
   /** A new value shows the content from its top. */
@@ -59,6 +61,7 @@ function ExpandControl({
 export function CanvasPanel({
   panel,
   details,
+  summary,
   footer,
   contentKey,
   isAtSide,
@@ -67,6 +70,7 @@ export function CanvasPanel({
   const maxHeight = useWindowDimensions().height * (isExpanded ? EXPANDED_HEIGHT_RATIO : HEIGHT_RATIO);
   const { scrollRef, contentRef, revealFocusedInput } = useFocusedInputScroll();
   const isExpandable = !isAtSide && Boolean(details);
+  const showsDetails = isAtSide || isExpanded;
   if (isExpanded && !details) setIsExpanded(false);
   useAndroidBack(isExpandable && isExpanded, () => setIsExpanded(false));
   return (
@@ -85,10 +89,10 @@ export function CanvasPanel({
           style={[styles.content, isExpandable && styles.contentUnderControl]}
         >
           {panel}
-          {(isAtSide || isExpanded) && details}
+          {showsDetails ? details : summary}
         </View>
       </ScrollView>
-      {Boolean(footer) && <View style={styles.footer}>{footer}</View>}
+      {Boolean(footer) && <View style={[styles.footer, showsDetails && styles.footerDivider]}>{footer}</View>}
     </View>
   );
 }
@@ -112,4 +116,5 @@ const styles = StyleSheet.create({
   },
   contentUnderControl: { paddingTop: 0 },
   footer: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingVertical: spacing.sm },
+  footerDivider: { borderTopWidth: 1, borderColor: palettes.dark.divider },
 });

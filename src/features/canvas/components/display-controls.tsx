@@ -25,22 +25,26 @@ export function DisplayControls({ filePath }: { filePath: string }): ReactElemen
   const settings = useDisplaySettings(filePath);
   return (
     <View style={[floatingStyles.card, styles.card]}>
-      {SLIDERS.map(({ setting, icon }) => (
-        <View key={setting} style={styles.row}>
-          <Icon icon={icon} color="textSecondary" size={18} />
-          <Slider
-            label={t(`display.${setting}`)}
-            value={(settings[setting] + 1) * NEUTRAL_POSITION}
-            min={0}
-            max={2 * NEUTRAL_POSITION}
-            step={1}
-            onChange={(position) =>
-              setDisplaySettings(filePath, { ...settings, [setting]: position / NEUTRAL_POSITION - 1 })
-            }
-          />
-        </View>
-      ))}
-      <View style={[styles.row, styles.actions]}>
+      <View style={styles.sliders}>
+        {SLIDERS.map(({ setting, icon }) => (
+          <View key={setting} style={styles.row}>
+            <Icon icon={icon} color="textSecondary" size={18} />
+            <View style={styles.slider}>
+              <Slider
+                label={t(`display.${setting}`)}
+                value={(settings[setting] + 1) * NEUTRAL_POSITION}
+                min={0}
+                max={2 * NEUTRAL_POSITION}
+                step={1}
+                onChange={(position) =>
+                  setDisplaySettings(filePath, { ...settings, [setting]: position / NEUTRAL_POSITION - 1 })
+                }
+              />
+            </View>
+          </View>
+        ))}
+      </View>
+      <View>
         <Chip
           role="checkbox"
           label={t("display.invert")}
@@ -59,7 +63,16 @@ export function DisplayControls({ filePath }: { filePath: string }): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  card: { width: 240, paddingHorizontal: spacing.md, paddingVertical: spacing.xs },
+  // Two rows high, so that most of the image stays visible on a small phone.
+  card: {
+    width: 280,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    columnGap: spacing.md,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xxs,
+  },
+  sliders: { flexGrow: 1, flexBasis: "50%" },
+  slider: { flex: 1 },
   row: { flexDirection: "row", alignItems: "center", columnGap: spacing.sm },
-  actions: { flexWrap: "wrap", justifyContent: "space-between" },
 });

@@ -4,17 +4,19 @@ import { StyleSheet, View } from "react-native";
 import { GestureDetector, GestureHandlerRootView } from "react-native-gesture-handler";
 import type { CanvasEvent } from "../domain/pointer-events";
 import { useCanvasGesture, type GestureOptions } from "../hooks/use-canvas-gesture";
+import type { PointActionProps } from "../hooks/use-point-actions";
 import { useStylusMode } from "../hooks/use-stylus-mode";
 import type { Viewport } from "../store/viewport";
 
 interface GestureAreaProps extends Omit<GestureOptions, "isStylusMode"> {
   viewport: Viewport;
+  actionProps: PointActionProps;
   onEvent: (event: CanvasEvent) => void;
 }
 
 /** A transparent sibling of the drawn content, so that a drag's renders do not reach the recognizer. */
 export const GestureArea = memo(function GestureArea(props: GestureAreaProps): ReactElement {
-  const { viewport, bounds, handles, canPlace, canDraw, onEvent } = props;
+  const { viewport, bounds, handles, canPlace, canDraw, actionProps, onEvent } = props;
   const { t } = useTranslation("canvas");
   const isStylusMode = useStylusMode().isOn;
   const options = useMemo(
@@ -25,7 +27,14 @@ export const GestureArea = memo(function GestureArea(props: GestureAreaProps): R
   return (
     <GestureHandlerRootView style={StyleSheet.absoluteFill}>
       <GestureDetector gesture={gesture}>
-        <View accessible role="img" aria-label={t("radiograph")} collapsable={false} style={styles.area} />
+        <View
+          accessible
+          role="img"
+          aria-label={t("radiograph")}
+          {...actionProps}
+          collapsable={false}
+          style={styles.area}
+        />
       </GestureDetector>
     </GestureHandlerRootView>
   );

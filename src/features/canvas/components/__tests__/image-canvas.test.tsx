@@ -159,6 +159,34 @@ test("a nudge button moves the selected point by one image pixel", async () => {
   expect(screen.getByText("Knee at 701")).toBeOnTheScreen();
 });
 
+describe("screen-reader actions", () => {
+  function performAction(label: string) {
+    const radiograph = screen.getByLabelText("Radiograph");
+    const { name } = radiograph.props.accessibilityActions.find((action) => action.label === label);
+    fireEvent(radiograph, "accessibilityAction", { nativeEvent: { actionName: name } });
+  }
+
+  test("place a point at the center of the view", async () => {
+    const onPlacePoint = jest.fn();
+    await renderCanvas({ onPlacePoint });
+    performAction("Place the point at the centre of the view");
+    expect(onPlacePoint).toHaveBeenCalledWith({ x: 700, y: 2048 });
+  });
+
+  test("select the next point", async () => {
+    const onSelectHandle = jest.fn();
+    await renderCanvas({ selectedHandleKey: null, onSelectHandle });
+    performAction("Select the next point");
+    expect(onSelectHandle).toHaveBeenCalledWith("knee");
+  });
+
+  test("move the selected point by one image pixel", async () => {
+    await renderCanvas();
+    performAction("Move point left");
+    expect(screen.getByText("Knee at 699")).toBeOnTheScreen();
+  });
+});
+
 describe("stylus mode", () => {
   test("after a stylus has placed a point, a finger places none", async () => {
     const onPlacePoint = jest.fn();
