@@ -4,11 +4,11 @@ import MousePointer2 from "lucide-react-native/icons/mouse-pointer-2";
 import MoveUpRight from "lucide-react-native/icons/move-up-right";
 import Pencil from "lucide-react-native/icons/pencil";
 import Slash from "lucide-react-native/icons/slash";
-import Trash from "lucide-react-native/icons/trash-2";
+import Trash from "lucide-react-native/icons/trash";
 import Type from "lucide-react-native/icons/type";
-import type { ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { AppText } from "../../../components/app-text";
 import { Icon, type IconComponent } from "../../../components/icon";
 import { IconButton } from "../../../components/icon-button";
@@ -28,9 +28,16 @@ const TOOLS: readonly { tool: AnnotationTool; icon: IconComponent }[] = [
   { tool: "text", icon: Type },
 ];
 
-export function AnnotationPanel({ editor }: { editor: AnnotationEditor }): ReactElement {
+interface AnnotationPanelProps {
+  editor: AnnotationEditor;
+  /** An action that follows the hint while no annotation is selected. */
+  children?: ReactNode;
+}
+
+export function AnnotationPanel({ editor, children }: AnnotationPanelProps): ReactElement {
   const { t } = useTranslation("annotation");
   const styles = useStyles();
+  const minWidth = sizes.touchTarget * Math.max(1, useWindowDimensions().fontScale);
   const { selectedKind, textRequest } = editor;
   return (
     <View style={styles.panel}>
@@ -44,7 +51,7 @@ export function AnnotationPanel({ editor }: { editor: AnnotationEditor }): React
               role="radio"
               aria-checked={isSelected}
               onPress={() => editor.selectTool(tool)}
-              style={[styles.tool, isSelected && styles.selectedTool]}
+              style={[styles.tool, { minWidth }, isSelected && styles.selectedTool]}
             >
               <Icon icon={icon} color={color} size={20} />
               <AppText variant="smallStrong" color={color}>
@@ -59,6 +66,7 @@ export function AnnotationPanel({ editor }: { editor: AnnotationEditor }): React
         <AppText variant="caption" color="textSecondary" style={styles.hint}>
           {t(`hints.${selectedKind ? "selected" : editor.tool}`)}
         </AppText>
+        {selectedKind === null && children}
         {selectedKind === "text" && (
           <IconButton
             variant="outlined"
@@ -98,7 +106,6 @@ const useStyles = createStylesHook((palette) => ({
   },
   tool: {
     flexGrow: 1,
-    minWidth: sizes.touchTarget,
     minHeight: sizes.button,
     alignItems: "center",
     justifyContent: "center",
@@ -107,6 +114,12 @@ const useStyles = createStylesHook((palette) => ({
     borderRadius: radii.field,
   },
   selectedTool: { backgroundColor: palette.primary },
-  hintRow: { minHeight: sizes.touchTarget, flexDirection: "row", alignItems: "center", gap: spacing.sm },
-  hint: { flex: 1 },
+  hintRow: {
+    minHeight: sizes.touchTarget,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: spacing.sm,
+  },
+  hint: { flexGrow: 1, flexBasis: "45%" },
 }));

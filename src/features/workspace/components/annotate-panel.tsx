@@ -1,10 +1,8 @@
 import EyeOff from "lucide-react-native/icons/eye-off";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 import { Button } from "../../../components/button";
 import { useAppNavigation } from "../../../navigation/routes";
-import { spacing } from "../../../theme/tokens";
 import { AnnotationPanel } from "../../annotation/components/annotation-panel";
 import type { AnnotationEditor } from "../../annotation/hooks/use-annotation-editor";
 import { useImageRecords } from "../hooks/use-workspace";
@@ -14,17 +12,13 @@ export function AnnotatePanel({ editor }: { editor: AnnotationEditor }): ReactEl
   const navigation = useAppNavigation();
   const { id: imageId } = useImageRecords().image;
   return (
-    <>
-      <AnnotationPanel editor={editor} />
+    <AnnotationPanel editor={editor}>
       <Button
         variant="link"
         icon={EyeOff}
         label={t("image.hideArea")}
         onPress={() => navigation.navigate("Redaction", { imageId })}
-        style={styles.link}
       />
-    </>
+    </AnnotationPanel>
   );
 }
-
-const styles = StyleSheet.create({ link: { alignSelf: "flex-start", marginTop: -spacing.md } });

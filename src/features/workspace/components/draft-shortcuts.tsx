@@ -1,3 +1,4 @@
+import Copy from "lucide-react-native/icons/copy";
 import ListOrdered from "lucide-react-native/icons/list-ordered";
 import Minus from "lucide-react-native/icons/minus";
 import Plus from "lucide-react-native/icons/plus";
@@ -13,7 +14,8 @@ import { GUIDED_PASSES } from "../../measurement/domain/guided-passes";
 import type { Measurement } from "../../measurement/domain/measurement";
 import { getTool } from "../../measurement/domain/tool-registry";
 import { createToolDraft } from "../data/create-tool-draft";
-import { findGuidedPass, findNextStep, insertRepeatedDraft } from "../domain/draft-edits";
+import { copySharedPoints, findGuidedPass, findNextStep, insertRepeatedDraft } from "../domain/draft-edits";
+import { findReusablePoints } from "../domain/reusable-points";
 import { useDraftEditor } from "../hooks/use-draft-editor";
 import { useDrafts, useImageRecords, useWorkspaceActions } from "../hooks/use-workspace";
 import { DraftOptionList } from "./draft-option-list";
@@ -54,15 +56,35 @@ function CurveCountButton(): ReactElement | null {
   return <Button variant="link" icon={Minus} label={t("draft.removeCurve")} onPress={removeCurve} />;
 }
 
-/** The optional steps that follow a complete curve or pelvis. */
+/** The optional steps before the first point, and after a complete curve or pelvis. */
 export function DraftShortcuts(): ReactElement | null {
   const { t, i18n } = useTranslation("workspace");
-  const completeDrafts = useDrafts().filter(isComplete);
+  const { measurements } = useImageRecords();
+  const drafts = useDrafts();
+  const { editSnapshot } = useWorkspaceActions();
   const { changeDrafts } = useDraftEditor();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const closeSheet = (): void => setIsSheetOpen(false);
+  const completeDrafts = drafts.filter(isComplete);
   const pelvicDraft = completeDrafts.find(canAddSecondHead);
+  const reusablePoints = findReusablePoints(drafts, measurements);
 
+  if (reusablePoints) {
+    const { source, pointCount } = reusablePoints;
+    return (
+      <View style={styles.row}>
+        <Button
+          variant="link"
+          icon={Copy}
+          label={t("draft.reusePoints", {
+            count: pointCount,
+            name: i18n.t(`tools:values.${source.tool}.short`),
+          })}
+          onPress={() => editSnapshot({ drafts: copySharedPoints(drafts, source) })}
+        />
+      </View>
+    );
+  }
   if (pelvicDraft) {
     const addSecondHead = (): void =>
       changeDrafts({ draftId: pelvicDraft.id, options: { hasSecondHead: true } });

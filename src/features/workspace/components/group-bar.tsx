@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet } from "react-native";
+import { ScrollView, StyleSheet, useWindowDimensions } from "react-native";
 import { AppText } from "../../../components/app-text";
 import { Icon, type IconComponent } from "../../../components/icon";
 import { Touchable } from "../../../components/touchable";
@@ -30,16 +30,20 @@ const GROUP_ICONS: Record<PickerGroup, IconComponent> = {
   annotate: AnnotateIcon,
 };
 
+/** Above it the bar overflows, which leaves no free space between the labels. */
+const MAX_DENSE_FONT_SCALE = 1.3;
+
 /** Scrolls only when large text makes the six groups wider than the panel. */
 export function GroupBar({ selectedGroup, onSelect }: GroupBarProps): ReactElement {
   const { t } = useTranslation("workspace");
+  const { fontScale } = useWindowDimensions();
   return (
     <ScrollView
       horizontal
       role="tablist"
       alwaysBounceHorizontal={false}
       style={styles.bar}
-      contentContainerStyle={styles.tabs}
+      contentContainerStyle={[styles.tabs, fontScale > MAX_DENSE_FONT_SCALE && styles.spacedTabs]}
     >
       {PICKER_GROUPS.map((group) => {
         const isSelected = group === selectedGroup;
@@ -66,6 +70,7 @@ export function GroupBar({ selectedGroup, onSelect }: GroupBarProps): ReactEleme
 const styles = StyleSheet.create({
   bar: { flexGrow: 0, marginHorizontal: -spacing.md },
   tabs: { flexGrow: 1 },
+  spacedTabs: { gap: spacing.md },
   tab: {
     flexGrow: 1,
     minWidth: sizes.touchTarget,

@@ -76,13 +76,13 @@ export function LiveSummary(): ReactElement {
   );
 }
 
-/** Every value of the active measurements on its gauge, and the findings derived from them. They follow a drag. */
+/** The findings derived from the active measurements, then every value on its gauge. They follow a drag. */
 export function LiveDetails({ hasRows }: { hasRows: boolean }): ReactElement {
   const { valueLists, findings } = useLiveResults();
   return (
     <>
-      {hasRows && valueLists.map(({ id, values }) => <ValueRows key={id} values={values} />)}
       <DerivedFindings findings={findings.filter(({ isWarning }) => !isWarning)} />
+      {hasRows && valueLists.map(({ id, values }) => <ValueRows key={id} values={values} />)}
     </>
   );
 }

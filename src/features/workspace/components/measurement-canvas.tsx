@@ -1,4 +1,5 @@
 import { useMemo, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import type { Point } from "../../../core/geometry/point";
 import { ImageCanvas, type ImageCanvasProps } from "../../canvas/components/image-canvas";
 import { buildMeasurementShapes, getLandmarkColor } from "../../measurement/domain/measurement-shapes";
@@ -18,7 +19,8 @@ import { useDrafts, useImageRecords, useWorkspaceActions, useWorkspaceState } fr
  * `overrides` replace the resulting props, as the annotation editor does.
  */
 export function MeasurementCanvas(overrides: Partial<ImageCanvasProps>): ReactElement {
-  const { image } = useImageRecords();
+  const { t } = useTranslation("workspace");
+  const { image, measurements } = useImageRecords();
   const drafts = useDrafts();
   const viewport = useGuidedViewport(drafts);
   const selectedPointKey = useWorkspaceState((state) => state.history.present.selectedPointKey);
@@ -35,6 +37,7 @@ export function MeasurementCanvas(overrides: Partial<ImageCanvasProps>): ReactEl
     [activeMeasurements, image, context],
   );
   const placePoint = (position: Point): void => editSnapshot(placeDraftPoint(drafts, position));
+  const isFirstPoint = nextStep !== undefined && handles.length === 0 && measurements.length === 0;
 
   return (
     <ImageCanvas
@@ -44,6 +47,7 @@ export function MeasurementCanvas(overrides: Partial<ImageCanvasProps>): ReactEl
       handles={handles}
       selectedHandleKey={selectedPointKey}
       placementColor={nextStep && getLandmarkColor(nextStep.tool, nextStep.landmark)}
+      hint={isFirstPoint ? t("draft.precisionHint") : undefined}
       onPlacePoint={nextStep && placePoint}
       onDragHandle={(key, position, phase) =>
         editSnapshot(moveDraftPoint(activeMeasurements, key, position), phase)

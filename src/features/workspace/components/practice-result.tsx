@@ -14,7 +14,7 @@ import { CanvasScreen } from "../../canvas/components/canvas-screen";
 import { ImageCanvas } from "../../canvas/components/image-canvas";
 import { useViewport } from "../../canvas/hooks/use-viewport";
 import { scoreAttempt, type LandmarkOffset } from "../../comparison/domain/score-attempt";
-import { formatValue } from "../../measurement/domain/format-value";
+import { formatValue, type FormattedValue } from "../../measurement/domain/format-value";
 import type { Measurement } from "../../measurement/domain/measurement";
 import { getLandmarkName, getMeasurementTitle } from "../../measurement/domain/measurement-text";
 import { getAttemptNumber, listAttempts } from "../domain/image-records";
@@ -49,8 +49,8 @@ export function PracticeResult({ attempt, reference, onOpenAttempt }: PracticeRe
   const [largestOffset] = offsets;
 
   const getName = ({ key }: LandmarkOffset): string => getLandmarkName(reference.tool, key, i18n);
-  const formatDistance = ({ distancePx }: LandmarkOffset): string =>
-    formatValue("lineLength", distancePx / (image.pxPerMm ?? 1), context).text;
+  const formatDistance = ({ distancePx }: LandmarkOffset): FormattedValue =>
+    formatValue("lineLength", distancePx / (image.pxPerMm ?? 1), context);
 
   function focusOffset({ position, referencePosition }: LandmarkOffset): void {
     const margin = FOCUS_MARGIN * Math.max(image.widthPx, image.heightPx);
@@ -65,7 +65,7 @@ export function PracticeResult({ attempt, reference, onOpenAttempt }: PracticeRe
     shapes.push({
       kind: "label",
       anchor: largestOffset.position,
-      text: formatDistance(largestOffset),
+      text: formatDistance(largestOffset).text,
       color: overlayColors.warning,
     });
   }
@@ -76,7 +76,7 @@ export function PracticeResult({ attempt, reference, onOpenAttempt }: PracticeRe
         <ListRow
           icon={Crosshair}
           title={t("practice.furthest", { landmark: getName(largestOffset) })}
-          description={t("practice.distance", { distance: formatDistance(largestOffset) })}
+          description={t("practice.distance", { distance: formatDistance(largestOffset).quantity })}
           onPress={() => focusOffset(largestOffset)}
         />
       )}
@@ -95,7 +95,7 @@ export function PracticeResult({ attempt, reference, onOpenAttempt }: PracticeRe
             <ListRow
               key={offset.key}
               title={getName(offset).replace(/^./, (letter) => letter.toUpperCase())}
-              trailing={<AppText>{formatDistance(offset)}</AppText>}
+              trailing={<AppText>{formatDistance(offset).quantity}</AppText>}
               onPress={() => focusOffset(offset)}
             />
           ))}

@@ -70,7 +70,7 @@ export function SelectionActions({
   const { t } = useTranslation(["workspace", "common"]);
   const { navigate } = useAppNavigation();
   const { caseId } = useImageRecords().image;
-  const { editSnapshot } = useWorkspaceActions();
+  const { editSnapshot, setSelection } = useWorkspaceActions();
   const { id, tool, role } = measurement;
   const canPlan = tool === "coronalLimb";
   return (
@@ -86,6 +86,12 @@ export function SelectionActions({
           variant="secondary"
           label={t("common:actions.edit")}
           onPress={() => editSnapshot({ drafts: members })}
+        />
+      )}
+      {role === "own" && !canPlan && (
+        <Button
+          label={t("common:actions.done")}
+          onPress={() => setSelection({ selectedId: null, selectedPointKey: null })}
         />
       )}
       {canPlan && (

@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet, View } from "react-native";
 import { AppText } from "../../../components/app-text";
 import { Badge } from "../../../components/badge";
 import { Touchable } from "../../../components/touchable";
+import { joinDetails } from "../../../core/i18n/join-details";
 import { spacing } from "../../../theme/tokens";
 import type { ToolGroup } from "../../measurement/domain/tool-definition";
 import { usePickerEntries } from "../hooks/use-picker-entries";
@@ -44,23 +45,25 @@ export const ToolStrip = memo(function ToolStrip({ group }: PickerProps): ReactE
 /** The tools of a group, each with the view that it needs, its definition and its range. */
 export const ToolList = memo(function ToolList({ group }: PickerProps): ReactElement[] {
   const { t } = useTranslation("workspace");
-  return usePickerEntries(group).map(({ key, drawingKey, name, view, definition, range, onPress }) => (
-    <Touchable key={key} testID={`tool-${key}`} onPress={() => onPress()}>
-      <DrawingRow drawingKey={drawingKey} title={name}>
-        <AppText variant="captionStrong" color="primary">
-          {view}
-        </AppText>
-        <AppText variant="caption" color="textSecondary">
-          {definition}
-        </AppText>
-        {range !== null && (
-          <AppText variant="caption" color="success">
-            {t("picker.range", { range })}
+  return usePickerEntries(group).map(
+    ({ key, drawingKey, name, view, definition, range, isGuided, onPress }) => (
+      <Touchable key={key} testID={`tool-${key}`} onPress={() => onPress()}>
+        <DrawingRow drawingKey={drawingKey} title={name}>
+          <AppText variant="captionStrong" color="primary">
+            {joinDetails([isGuided ? t("picker.guided") : null, view])}
           </AppText>
-        )}
-      </DrawingRow>
-    </Touchable>
-  ));
+          <AppText variant="caption" color="textSecondary">
+            {definition}
+          </AppText>
+          {range !== null && (
+            <AppText variant="caption" color="success">
+              {t("picker.range", { range })}
+            </AppText>
+          )}
+        </DrawingRow>
+      </Touchable>
+    ),
+  );
 });
 
 const styles = StyleSheet.create({

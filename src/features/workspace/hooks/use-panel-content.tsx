@@ -1,4 +1,3 @@
-import { useWindowLayout } from "../../../hooks/use-window-layout";
 import type { AnnotationEditor } from "../../annotation/hooks/use-annotation-editor";
 import type { PanelContent } from "../../canvas/components/canvas-panel";
 import type { Measurement } from "../../measurement/domain/measurement";
@@ -29,7 +28,6 @@ export function usePanelContent({
   onSelectGroup,
   onOpenMenu,
 }: PanelState): PanelContent {
-  const { hasSidePanel } = useWindowLayout();
   const { measurements, plans } = useImageRecords();
   const drafts = useDrafts();
   const draftContent = useDraftContent();
@@ -61,7 +59,8 @@ export function usePanelContent({
     };
   }
   return {
-    panel: !hasSidePanel && <ToolStrip group={group} />,
+    panel: null,
+    summary: <ToolStrip group={group} />,
     details: <ToolList group={group} />,
     footer: groupBar,
   };

@@ -79,7 +79,7 @@ function Workspace(screenProps: ScreenProps<"Workspace">): ReactElement {
   }
 
   const openMenu = (measurementId: string): void => setMenu({ measurementId, isOpen: true });
-  const { panel, details, footer } = usePanelContent({
+  const { panel, ...panelSlots } = usePanelContent({
     group,
     selectedMeasurement,
     annotationEditor,
@@ -104,8 +104,7 @@ function Workspace(screenProps: ScreenProps<"Workspace">): ReactElement {
           </>
         }
         contentKey={activeMeasurements[0]?.id ?? group}
-        details={details}
-        footer={footer}
+        {...panelSlots}
       >
         <MeasurementCanvas
           savedGroups={savedGroups}

@@ -52,6 +52,15 @@ describe("tool picker", () => {
 
     expect(await screen.findByText("Point 4 of 7")).toBeOnTheScreen();
   });
+
+  test("a tool reuses the landmarks of an earlier measurement", async () => {
+    await openCase({}, [buildMeasurement(image, { tool: "radialInclination" })]);
+    await startTool("Trauma", "Ulnar variance");
+
+    await pressButtons("Reuse 3 points from Radial inclination");
+
+    expect(await screen.findByText("Point 4 of 4")).toBeOnTheScreen();
+  });
 });
 
 describe("questions", () => {

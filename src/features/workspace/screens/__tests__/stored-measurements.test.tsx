@@ -117,6 +117,14 @@ test("a length names the source of its scale", async () => {
   expect(screen.getByRole("button", { name: /Calibrated on a 100 mm line/ })).toBeOnTheScreen();
 });
 
+test("Done returns from a selected measurement to the tools", async () => {
+  await openSelected(/^Length/, { measurements: [buildMeasurement(image, { tool: "lineLength" })] });
+
+  await pressButtons("Done");
+
+  expect(screen.getByRole("button", { name: "Limb alignment" })).toBeOnTheScreen();
+});
+
 test("moving a shared landmark updates the whole guided pass", async () => {
   const groupId = createSeedId();
   const measurements = ["pelvicParameters", "lumbarLordosis"].map((tool) =>
@@ -142,6 +150,28 @@ test("an annotation that could not be stored is reported and stored on retry", a
   await pressButtons("Try again");
 
   await expectRecords(workspace, { annotations: [{ geometry: { points: [ANKLE, MOVED_ANKLE] } }] });
+});
+
+test("both legs give the leg length difference", async () => {
+  const points = limb.points.map((point) => ({ ...point, x: image.widthPx - point.x, y: 0.99 * point.y }));
+
+  await openLimb({ measurements: [limb, buildMeasurement(image, { side: "L", points })] });
+  await pressButtons("Show details");
+
+  expect(screen.getByText(/8\.0 mm/)).toBeOnTheScreen();
+});
+
+test.each([
+  ["Image actions", /^Set vertical/, "Set vertical"],
+  ["Image actions", /^Hide area/, "Hide area"],
+  ["Image actions", "Export this image", "Export"],
+  ["Measurement actions", "Supervisor’s values", "Supervisor’s values"],
+])("%s > %s opens the screen %s", async (menuName, itemName, expectedTitle) => {
+  await openLimb();
+
+  await pressButtons(menuName, itemName);
+
+  expect(await screen.findByRole("heading", { name: expectedTitle })).toBeOnTheScreen();
 });
 
 test("deleting the image returns to the case", async () => {
