@@ -139,3 +139,52 @@ test("a tap selects a saved measurement, and the Delete key deletes it", async (
 
   await expect.poll(() => workspace.listMeasurements()).toEqual([]);
 });
+
+test("Escape cancels a draft", async ({ app, page }) => {
+  const workspace = await openWorkspace(app, caseRecord, image, { device: "mouse" });
+  await workspace.startTool("hka");
+  await workspace.canvas.tapPoint(hipCenter);
+
+  await page.keyboard.press("Escape");
+
+  await expect(page.getByRole("tab", { name: "Limb", selected: true })).toBeVisible();
+});
+
+test("a half-typed note continues after a restart", async ({ app, page }) => {
+  const path = `/images/${image.id}?measurementId=${hka.id}`;
+  const workspace = await openWorkspace(app, caseRecord, image, { measurements: [hka], path });
+  await workspace.tapMenuItem("Measurement actions", "Add note");
+  await page.getByLabel("Note").fill("Patella not");
+  await expect.poll(() => app.selectRows("SELECT id FROM drafts")).toHaveLength(1);
+
+  await page.goto(path);
+  await workspace.tapMenuItem("Measurement actions", "Add note");
+
+  await expect(page.getByLabel("Note")).toHaveValue("Patella not");
+});
+
+test("a held nudge button repeats, and is one undo step", async ({ app, page }) => {
+  const path = `/images/${image.id}?measurementId=${hka.id}`;
+  const { canvas } = await openWorkspace(app, caseRecord, image, { measurements: [hka], path });
+  const getKneeX = async () => (await canvas.getHandlePosition("kneeCenter")).x;
+  await canvas.tapPoint(kneeCenter);
+  await page.getByRole("switch", { name: "Fine-tune the selected point" }).tap();
+
+  await app.getButton("Move point right").hover();
+  await page.mouse.down();
+  await expect.poll(getKneeX).toBeGreaterThan(kneeCenter.x + 3);
+  await page.mouse.up();
+  await app.tapButton("Undo");
+
+  await expect.poll(getKneeX).toBeCloseTo(kneeCenter.x, 0);
+});
+
+test("an upward swipe expands the panel", async ({ app, page }) => {
+  await openWorkspace(app, caseRecord, image);
+  const { x, y } = await app.getText("Show details").boundingBox();
+  const session = await page.context().newCDPSession(page);
+
+  await session.send("Input.synthesizeScrollGesture", { x, y, yDistance: -80, gestureSourceType: "touch" });
+
+  await expect(app.getButton("Hide details")).toBeVisible();
+});
