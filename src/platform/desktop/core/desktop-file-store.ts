@@ -45,12 +45,24 @@ async function deletePath(path: string): Promise<void> {
   );
 }
 
-/** Writes `content` to the store path `path`, and leaves no partial file on failure. */
-export async function writeStoreFile(path: string, content: ReadableStream<Uint8Array>): Promise<void> {
+/**
+ * Writes `content` to the store path `path`, and leaves no partial file on failure. The browser copies
+ * a `Blob` by itself, whereas the chunks of a stream stay in the page's memory until garbage collection.
+ */
+export async function writeStoreFile(
+  path: string,
+  content: Blob | ReadableStream<Uint8Array>,
+): Promise<void> {
   try {
     const { directory, name } = await locateEntry(path, true);
     const handle = await directory.getFileHandle(name, { create: true });
-    await content.pipeTo(await handle.createWritable());
+    const writable = await handle.createWritable();
+    if (content instanceof Blob) {
+      await writable.write(content);
+      await writable.close();
+    } else {
+      await content.pipeTo(writable);
+    }
   } catch (error) {
     await deletePath(path);
     throw hasErrorName(error, "QuotaExceededError") ? new StorageFullError(error) : error;
@@ -74,9 +86,9 @@ export const desktopFileStore: FileStore = {
   readFile: async (path) => readBlob(await getStoreFile(path)),
   readFileRange: async (path, offset, byteCount) =>
     readBlob((await getStoreFile(path)).slice(offset, offset + byteCount)),
-  writeFile: (path, bytes) => writeStoreFile(path, new Blob([bytes as Uint8Array<ArrayBuffer>]).stream()),
+  writeFile: (path, bytes) => writeStoreFile(path, new Blob([bytes as Uint8Array<ArrayBuffer>])),
   copyFile: async (sourcePath, destinationPath) =>
-    writeStoreFile(destinationPath, (await getStoreFile(sourcePath)).stream()),
+    writeStoreFile(destinationPath, await getStoreFile(sourcePath)),
   getFileSize: async (path) => (await ignoreMissingPath(getStoreFile(path)))?.size ?? null,
   listFiles,
   deletePath,

@@ -12,8 +12,12 @@ export interface LocatedCharacter {
 
 const COLLAPSIBLE_SPACE_PATTERN = /[ \t\n\r]+/g;
 
+// A document tracks each of its ranges until garbage collection, and a report has thousands of lines.
+const ranges = new WeakMap<Document, Range>();
+
 function getFragmentRects({ node, startOffset, endOffset }: TextLine): DOMRect[] {
-  const range = node.ownerDocument.createRange();
+  const range = ranges.get(node.ownerDocument) ?? node.ownerDocument.createRange();
+  ranges.set(node.ownerDocument, range);
   range.setStart(node, startOffset);
   range.setEnd(node, endOffset);
   return [...range.getClientRects()].filter((rect) => rect.width > 0);

@@ -20,7 +20,7 @@ export async function captureView(view: View, { path, size, format, quality }: C
   const blob = await context.canvas.convertToBlob({ type: MIME_TYPES[format], quality });
   // Frees the bitmap now. Garbage collection would let those of many captures accumulate.
   context.canvas.width = 0;
-  await writeStoreFile(path, blob.stream());
+  await writeStoreFile(path, blob);
 }
 
 export async function inspectImage(path: string): Promise<ImageInspection> {

@@ -5,7 +5,7 @@ export function createPickedFile(file: File): PickedFile {
   return {
     name: file.name,
     byteCount: file.size,
-    copyToStore: (destinationPath) => writeStoreFile(destinationPath, file.stream()),
+    copyToStore: (destinationPath) => writeStoreFile(destinationPath, file),
     // The browser reads the user's file in place.
     releaseFile: () => Promise.resolve(),
   };

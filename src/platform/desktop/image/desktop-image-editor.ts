@@ -25,7 +25,7 @@ async function writeJpeg(
   bitmap.close();
 
   const jpeg = await canvas.convertToBlob({ type: "image/jpeg", quality: quality / 100 });
-  await writeStoreFile(destinationPath, jpeg.stream());
+  await writeStoreFile(destinationPath, jpeg);
   return { filePath: destinationPath, widthPx: width, heightPx: height };
 }
 

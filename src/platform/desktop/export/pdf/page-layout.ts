@@ -54,13 +54,14 @@ export async function layOutDocument(
 }
 
 /** Supports what the report uses: backgrounds, bottom borders and images. */
-function listBoxItems(element: Element): PageItem[] {
-  const style = getComputedStyle(element);
+function listBoxItems(element: Element, style: CSSStyleDeclaration): PageItem[] {
   const path = element.getAttribute(PDF_IMAGE_ATTRIBUTE);
   const borderWidth = parseFloat(style.borderBottomWidth);
+  const hasBackground = style.backgroundColor !== TRANSPARENT_COLOR;
+  if (!hasBackground && borderWidth === 0 && path === null) return [];
   const items: PageItem[] = [];
   for (const rect of element.getClientRects()) {
-    if (style.backgroundColor !== TRANSPARENT_COLOR) {
+    if (hasBackground) {
       const cornerRadius = parseFloat(style.borderTopLeftRadius);
       items.push({ kind: "fill", rect, color: style.backgroundColor, cornerRadius });
     }
@@ -81,12 +82,11 @@ function listTextItems(node: Text, style: CSSStyleDeclaration): PageItem[] {
 }
 
 function listItems(element: Element): PageItem[] {
+  const style = getComputedStyle(element);
   const childItems = [...element.childNodes].flatMap((child) =>
-    child.nodeType === Node.TEXT_NODE
-      ? listTextItems(child as Text, getComputedStyle(element))
-      : listItems(child as Element),
+    child.nodeType === Node.TEXT_NODE ? listTextItems(child as Text, style) : listItems(child as Element),
   );
-  return [...listBoxItems(element), ...childItems];
+  return [...listBoxItems(element, style), ...childItems];
 }
 
 /** Returns the items of each page in painting order. */

@@ -41,7 +41,9 @@ async function drawItem(painter: Painter, item: PageItem): Promise<void> {
   const { x, y, width, height } = item.rect;
   switch (item.kind) {
     case "fill":
-      painter.pdf.roundedRect(x, y, width, height, item.cornerRadius).fill(parseColor(item.color));
+      if (item.cornerRadius === 0) painter.pdf.rect(x, y, width, height);
+      else painter.pdf.roundedRect(x, y, width, height, item.cornerRadius);
+      painter.pdf.fill(parseColor(item.color));
       break;
     case "image":
       painter.pdf.image(await (await getStoreFile(item.path)).arrayBuffer(), x, y, { width, height });
