@@ -4,7 +4,7 @@ import PenTool from "lucide-react-native/icons/pen-tool";
 import Scan from "lucide-react-native/icons/scan";
 import { memo, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Platform, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { IconButton } from "../../../components/icon-button";
 import type { Size } from "../../../core/geometry/rect";
 import { spacing } from "../../../theme/tokens";
@@ -15,7 +15,7 @@ import { useStylusMode } from "../hooks/use-stylus-mode";
 import { useDisplaySettings } from "../store/display-store";
 import { useStylusStore } from "../store/stylus-store";
 import { CanvasHint } from "./canvas-hint";
-import { DisplayControls } from "./display-controls";
+import { DisplayControls, supportsDisplayControls } from "./display-controls";
 import { NudgePad } from "./nudge-pad";
 
 /** Content that floats over the canvas. Labels stay clear of it. */
@@ -44,7 +44,6 @@ interface CanvasControlsProps extends CanvasSlots {
 
 /** In a lower viewport the buttons form two columns. */
 const MIN_COLUMN_HEIGHT = 330;
-const MIN_BLEND_MODE_API_LEVEL = 29;
 
 export const CanvasControls = memo(function CanvasControls(props: CanvasControlsProps): ReactElement {
   const { filePath, viewportHeight, canNudge, openControl, onOpenControl, onCornerLayout } = props;
@@ -53,7 +52,6 @@ export const CanvasControls = memo(function CanvasControls(props: CanvasControls
   const isStylusHintVisible = useStylusStore((state) => state.isHintVisible);
   const hint = isStylusHintVisible && stylusMode.isOn ? t("stylus.hint") : props.hint;
   const isAdjusted = useDisplaySettings(filePath) !== DEFAULT_DISPLAY_SETTINGS;
-  const hasBlendModes = Platform.OS !== "android" || Platform.Version >= MIN_BLEND_MODE_API_LEVEL;
   const hasTwoColumns = viewportHeight < MIN_COLUMN_HEIGHT;
 
   function getToggleProps(control: OpenControl): { isOn: boolean; onPress: () => void } {
@@ -84,7 +82,7 @@ export const CanvasControls = memo(function CanvasControls(props: CanvasControls
           <View style={[styles.group, hasTwoColumns && styles.columns]}>
             <View style={styles.group}>
               <IconButton variant="outlined" icon={Scan} label={t("fitImage")} onPress={props.onFit} />
-              {hasBlendModes && (
+              {supportsDisplayControls() && (
                 <IconButton
                   variant="outlined"
                   icon={Contrast}

@@ -2,7 +2,7 @@ import Contrast from "lucide-react-native/icons/contrast";
 import Sun from "lucide-react-native/icons/sun";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { Platform, StyleSheet, View } from "react-native";
 import { Button } from "../../../components/button";
 import { Chip } from "../../../components/chip";
 import { Icon } from "../../../components/icon";
@@ -11,6 +11,13 @@ import { spacing } from "../../../theme/tokens";
 import { DEFAULT_DISPLAY_SETTINGS } from "../domain/display-settings";
 import { setDisplaySettings, useDisplaySettings } from "../store/display-store";
 import { floatingStyles } from "./floating-styles";
+
+const MIN_BLEND_MODE_API_LEVEL = 29;
+
+/** Display settings are blended overlays, which Android draws opaque before version 10. */
+export function supportsDisplayControls(): boolean {
+  return Platform.OS !== "android" || Platform.Version >= MIN_BLEND_MODE_API_LEVEL;
+}
 
 const SLIDERS = [
   { setting: "brightness", icon: Sun },

@@ -10,7 +10,7 @@ import { IconButton } from "../../../components/icon-button";
 import { SwitchRow } from "../../../components/switch-row";
 import { sizes, spacing } from "../../../theme/tokens";
 import { CanvasScreen } from "../../canvas/components/canvas-screen";
-import { DisplayControls } from "../../canvas/components/display-controls";
+import { DisplayControls, supportsDisplayControls } from "../../canvas/components/display-controls";
 import { useLinkedViewports } from "../../canvas/hooks/use-linked-viewports";
 import { useViewport } from "../../canvas/hooks/use-viewport";
 import type { CaseImage } from "../../images/domain/case-image";
@@ -74,13 +74,15 @@ export function ComparisonViewer({
             selectedImage={pair[paneIndex]}
             onSelect={(image) => selectImage(paneIndex, image)}
           />
-          <IconButton
-            icon={Contrast}
-            color="textSecondary"
-            label={t("images.adjust", { name: getPaneName(paneIndex) })}
-            isOn={isAdjusted}
-            onPress={() => setAdjustedIndex(isAdjusted ? null : paneIndex)}
-          />
+          {supportsDisplayControls() && (
+            <IconButton
+              icon={Contrast}
+              color="textSecondary"
+              label={t("images.adjust", { name: getPaneName(paneIndex) })}
+              isOn={isAdjusted}
+              onPress={() => setAdjustedIndex(isAdjusted ? null : paneIndex)}
+            />
+          )}
         </View>
         <MeasuredCanvas
           image={pair[paneIndex]}
