@@ -60,6 +60,7 @@ export default function BackupScreen(): ReactElement {
         )}
         {!isRunning && restore.result && <ImportResultBanners result={restore.result} />}
         {!isRunning && backup.result && <BackupResultBanners result={backup.result} />}
+        <Banner tone="warning" message={t("backup.notAnonymized")} />
         <RowGroup>
           <ExplanationRow icon={CalendarClock} title={lastBackupText} text={t("backup.reason")} />
           <ExplanationRow
@@ -69,7 +70,6 @@ export default function BackupScreen(): ReactElement {
           />
           <ExplanationRow icon={ArchiveRestore} title={t("restore.title")} text={t("restore.text")} />
         </RowGroup>
-        <Banner tone="warning" message={t("backup.notAnonymized")} />
       </ScrollBody>
     </Screen>
   );

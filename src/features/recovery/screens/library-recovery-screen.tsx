@@ -47,6 +47,7 @@ export default function LibraryRecoveryScreen({ navigation }: ScreenProps<"Libra
       <ScrollBody>
         {progress !== null && <ProgressBar label={t("archive:backup.progress")} fraction={progress} />}
         {result && <BackupResultBanners result={result} />}
+        <Banner tone="warning" message={t("archive:backup.notAnonymized")} />
         <RowGroup>
           {STEPS.map(({ key, icon }) => (
             <ExplanationRow
@@ -58,7 +59,6 @@ export default function LibraryRecoveryScreen({ navigation }: ScreenProps<"Libra
           ))}
         </RowGroup>
         {progress === null && <DamagedLibraryActions prepareErasure={prepareErasure} />}
-        <Banner tone="warning" message={t("archive:backup.notAnonymized")} />
       </ScrollBody>
     </Screen>
   );
