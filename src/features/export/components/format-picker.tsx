@@ -51,6 +51,7 @@ export function FormatPicker({ value, onChange, hasImages, isDisabled }: FormatP
 
 const styles = StyleSheet.create({
   picker: { gap: spacing.sm },
-  row: { flexDirection: "row", gap: spacing.sm },
-  tile: { flex: 1 },
+  // With large text, the tiles wrap before their titles do.
+  row: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
+  tile: { flexGrow: 1, minWidth: "31%" },
 });

@@ -1,13 +1,12 @@
 import { useRef, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { FlatList, StyleSheet } from "react-native";
+import { FlatList, StyleSheet, useWindowDimensions } from "react-native";
 import { spacing } from "../../../theme/tokens";
 import { ImageThumbnail } from "../../images/components/image-thumbnail";
 import type { PictureOption } from "../domain/export-request";
 import { OptionTile } from "./option-tile";
 
 const TILE_WIDTH = 160;
-const TILE_PITCH = TILE_WIDTH + spacing.sm;
 const THUMBNAIL_SIZE = 52;
 
 interface PicturePickerProps {
@@ -20,6 +19,8 @@ interface PicturePickerProps {
 export function PicturePicker({ options, value, onChange, isDisabled }: PicturePickerProps): ReactElement {
   const { t } = useTranslation("export");
   const listRef = useRef<FlatList<PictureOption>>(null);
+  const tileWidth = TILE_WIDTH * useWindowDimensions().fontScale;
+  const tilePitch = tileWidth + spacing.sm;
 
   function revealSelection(): void {
     const previousIndex = Math.max(0, options.findIndex(({ id }) => id === value) - 1);
@@ -34,7 +35,7 @@ export function PicturePicker({ options, value, onChange, isDisabled }: PictureP
       aria-label={t("picture")}
       data={options}
       onContentSizeChange={revealSelection}
-      getItemLayout={(_options, index) => ({ index, length: TILE_PITCH, offset: index * TILE_PITCH })}
+      getItemLayout={(_options, index) => ({ index, length: tilePitch, offset: index * tilePitch })}
       renderItem={({ item: { id, title, details, image } }) => (
         <OptionTile
           direction="row"
@@ -43,7 +44,7 @@ export function PicturePicker({ options, value, onChange, isDisabled }: PictureP
           isSelected={id === value}
           isDisabled={isDisabled}
           onPress={() => onChange(id)}
-          style={styles.tile}
+          style={[styles.tile, { width: tileWidth }]}
         >
           <ImageThumbnail path={image.thumbPath} style={styles.thumbnail} />
         </OptionTile>
@@ -53,6 +54,6 @@ export function PicturePicker({ options, value, onChange, isDisabled }: PictureP
 }
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, width: TILE_WIDTH, marginRight: spacing.sm },
+  tile: { flexGrow: 1, marginRight: spacing.sm },
   thumbnail: { width: THUMBNAIL_SIZE, height: THUMBNAIL_SIZE },
 });

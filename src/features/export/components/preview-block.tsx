@@ -6,6 +6,7 @@ import { radii, spacing } from "../../../theme/tokens";
 import type { BlockOfKind, ReportBlock } from "../../report/domain/report";
 import { HighlightedText } from "./highlighted-text";
 import { PreviewFigures } from "./preview-figures";
+import { PreviewTable } from "./preview-table";
 
 function PreviewFields({ fields }: BlockOfKind<"fields">): ReactElement {
   const styles = useStyles();
@@ -22,36 +23,6 @@ function PreviewFields({ fields }: BlockOfKind<"fields">): ReactElement {
           </View>
         );
       })}
-    </View>
-  );
-}
-
-function PreviewTable({ columns, rows }: BlockOfKind<"table">): ReactElement {
-  const styles = useStyles();
-  const cellStyles = columns.map(({ widthPct }) => [styles.cell, { width: `${widthPct}%` as const }]);
-  return (
-    <View>
-      <View style={[styles.tableRow, styles.filled]}>
-        {columns.map(({ title }, index) => (
-          <AppText key={index} variant="smallStrong" color="onPrimary" style={cellStyles[index]}>
-            {title}
-          </AppText>
-        ))}
-      </View>
-      {rows.map((cells, rowIndex) => (
-        <View key={rowIndex} accessible style={[styles.tableRow, rowIndex % 2 === 1 && styles.stripe]}>
-          {cells.map(({ text, color, isStrong }, index) => (
-            <AppText
-              key={index}
-              variant={isStrong ? "smallStrong" : "small"}
-              color={color}
-              style={cellStyles[index]}
-            >
-              {text}
-            </AppText>
-          ))}
-        </View>
-      ))}
     </View>
   );
 }
@@ -134,7 +105,7 @@ export const PreviewBlock = memo(function PreviewBlock({ block, width }: Preview
         </View>
       );
     case "table":
-      return <PreviewTable {...block} />;
+      return <PreviewTable {...block} width={width} />;
     case "figures":
       return <PreviewFigures figures={block.figures} width={width} />;
   }
@@ -161,7 +132,4 @@ const useStyles = createStylesHook((palette) => ({
   field: { flexGrow: 1, maxWidth: "100%" },
   filled: { backgroundColor: palette.primary },
   warning: { backgroundColor: palette.warningTint },
-  tableRow: { flexDirection: "row" },
-  stripe: { backgroundColor: palette.field },
-  cell: { padding: spacing.xs },
 }));

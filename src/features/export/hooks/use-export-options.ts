@@ -11,7 +11,7 @@ import {
   type PictureOption,
 } from "../domain/export-request";
 
-interface ExportOptions {
+export interface ExportOptions {
   request: ExportRequest;
   pictures: PictureOption[];
   setFormat: (format: ExportFormat) => void;
