@@ -1,3 +1,4 @@
+import "./prevent-timer-updates";
 import { configure } from "@testing-library/react-native";
 import "react-native-gesture-handler/jestSetup";
 import { setUpTests } from "react-native-reanimated";

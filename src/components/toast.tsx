@@ -18,6 +18,7 @@ interface ToastContent {
 
 const CONFIRMATION_DURATION_MS = 3000;
 const ERROR_DURATION_MS = 10_000;
+const ANIMATION_CONFIG = { type: "timing", duration: 200 } as const;
 
 function isConfirmation({ tone, action }: Omit<ToastContent, "message">): boolean {
   return tone === "success" && action === undefined;
@@ -61,7 +62,14 @@ const TOAST_CONFIG: ToastConfig = {
 
 export function ToastOutlet(): ReactElement {
   const insets = useSafeAreaInsets();
-  return <Toast config={TOAST_CONFIG} type="message" topOffset={insets.top + sizes.header + spacing.sm} />;
+  return (
+    <Toast
+      config={TOAST_CONFIG}
+      type="message"
+      animationConfig={ANIMATION_CONFIG}
+      topOffset={insets.top + sizes.header + spacing.sm}
+    />
+  );
 }
 
 const styles = StyleSheet.create({
