@@ -2,15 +2,11 @@ import { QueryClient, QueryClientProvider } from "@tanstack/react-query";
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { createRef } from "react";
 import { View } from "react-native";
+import { buildCaptureTarget } from "../../../../../dev/testing/build-capture-target";
 import { ServicesContext } from "../../../../core/services/services-context";
 import { OffscreenCapture, type OffscreenCaptureHandle } from "../offscreen-capture";
 
-const TARGET = {
-  path: "exports/a.png",
-  size: { width: 1500, height: 4095 },
-  format: "png",
-  quality: 1,
-} as const;
+const TARGET = buildCaptureTarget({ width: 1500, height: 4095 });
 
 let frameCallbacks: (() => void)[] = [];
 

@@ -26,11 +26,12 @@ function renderGroup(tag: string, className: string, children: readonly string[]
   return `<${tag} class="${className}">${children.join("")}</${tag}>`;
 }
 
+function renderLabeledText(label: string, className: string, text: string): string[] {
+  return [renderText("p", "label", label), renderText("p", className, text)];
+}
+
 function renderField({ label, value, isLarge }: ReportField): string {
-  return renderGroup("div", "", [
-    renderText("p", "label", label),
-    renderText("p", isLarge ? "strong large" : "strong", value),
-  ]);
+  return renderGroup("div", "", renderLabeledText(label, isLarge ? "strong large" : "strong", value));
 }
 
 function renderCell({ text, color, isStrong }: ReportCell): string {
@@ -87,10 +88,7 @@ function renderBlock(block: ReportBlock, figurePaths: FigurePaths): string {
     case "fields":
       return renderGroup("div", "fields", block.fields.map(renderField));
     case "userText":
-      return renderGroup("div", "text-block", [
-        renderText("p", "label", block.label),
-        renderText("p", "user-text", block.userText),
-      ]);
+      return renderGroup("div", "text-block", renderLabeledText(block.label, "user-text", block.userText));
     case "note":
       return renderText("p", "note", block.text);
     case "warning":

@@ -4,6 +4,7 @@ import { TemporaryDirectoryPath } from "@dr.pogodin/react-native-fs";
 import { Image, PixelRatio, Platform, type View } from "react-native";
 import { captureRef } from "react-native-view-shot";
 import sharp from "sharp";
+import { buildCaptureTarget } from "../../../../../dev/testing/build-capture-target";
 import { nativeFileStore } from "../../core/native-file-store";
 import { createExportServices } from "../create-export-services";
 
@@ -13,12 +14,7 @@ jest.mock("@dr.pogodin/react-native-fs", () =>
 jest.mock("react-native-view-shot", () => ({ captureRef: jest.fn() }));
 jest.mock("@bam.tech/react-native-image-resizer", () => ({ createResizedImage: jest.fn() }));
 
-const TARGET = {
-  path: "exports/image.png",
-  size: { width: 100, height: 200 },
-  format: "png",
-  quality: 1,
-} as const;
+const TARGET = buildCaptureTarget({ width: 100, height: 200 });
 const { viewCapture } = createExportServices();
 const captureTarget = () => viewCapture.captureView({} as View, TARGET);
 const openImage = (uri: string) => sharp(uri.replace("file://", ""));
