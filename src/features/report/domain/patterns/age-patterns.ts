@@ -17,7 +17,7 @@ const YEAR_UNITS = String.raw`years?|yrs?|ans|(?<=(?<!\d)1${GAP})an|jahren?|jahr
 const MONTH_UNITS = String.raw`months?|mois|monat\p{L}{0,2}|meses|mes`;
 const OTHER_UNITS = String.raw`mm|cm|px|kg|mg|ml|min|deg|degr\p{L}+|grad|grados?|days?|weeks?|jours?|semaines?|tag\p{L}{0,2}|wochen?|días?|semanas?`;
 
-const AGE_WORDS = String.raw`aged?|age of|age at \p{L}+|s?he is|s?he['’]s|[âa]ge|[âa]g[ée]e? de|alter|alter von|edad|edad de`;
+const AGE_WORDS = String.raw`aged?|age of|age at \p{L}{1,15}|s?he is|s?he['’]s|[âa]ge|[âa]g[ée]e? de|alter|alter von|edad|edad de`;
 const SEX_WORDS =
   "female|male|woman|man|lady|gentleman|girl|boy|femme|homme|fille|garçon|weiblich|männlich|frau|mann|mädchen|junge|mujer|hombre|varón|niñ[ao]|♀|♂";
 const PATIENT_WORDS = String.raw`patient|patiente|patientin|pat\.|paciente`;
@@ -29,6 +29,8 @@ const DURATION_SUFFIXES = String.raw`post\p{L}*|after|ago|later|follow-up|histor
 /** Rejects a measurement ("54 mm", "54°") and a fracture code ("41-C3"). */
 const NO_UNIT = String.raw`(?!${GAP}(?:[°º%]|[abc]\d|(?:${OTHER_UNITS}|${MONTH_UNITS})${WORD_END}))`;
 const NUMBER_START = String.raw`(?<!\d|\d[.,:/\u2013\-])`;
+/** Precedes a costly lookbehind, which would otherwise run at every offset of a text. */
+const BEFORE_DIGIT = String.raw`(?=\d)`;
 const YEAR_FRACTION = String.raw`(?:[.,]\d| ?½)?`;
 const FURTHER_MONTHS = String.raw`(?: ?\d{1,2} ?(?:${MONTH_UNITS}|mo?)${WORD_END})?`;
 
@@ -65,14 +67,14 @@ export function buildNonDurationYearsPattern(age: string): string {
   const years = buildYearsPattern(age);
   const noPrefix = `(?<!${WORD_START}(?:${DURATION_PREFIXES})${SEPARATOR})`;
   const noSuffix = `(?!${years}${GAP}(?:${DURATION_SUFFIXES})${WORD_END})`;
-  return `${noPrefix}${noSuffix}${years}`;
+  return `${BEFORE_DIGIT}${noPrefix}${noSuffix}${years}`;
 }
 
 /** Matches the number in "aged 54", "Alter: 54", "mujer de 54" and "54 male". Needs the `i` flag. */
 export function buildAgeBesideWordPattern(age: string): string {
   const number = buildNumberPattern(age);
   const precedingWords = `${AGE_WORDS}|(?:${SEX_WORDS}|${PATIENT_WORDS})(?: de| of| von)?`;
-  const afterWord = `(?<=${WORD_START}(?:${precedingWords})${SEPARATOR})${number}${NO_UNIT}`;
+  const afterWord = `${BEFORE_DIGIT}(?<=${WORD_START}(?:${precedingWords})${SEPARATOR})${number}${NO_UNIT}`;
   return `${afterWord}|${number}(?=${SEPARATOR}(?:${SEX_WORDS})${WORD_END})`;
 }
 
