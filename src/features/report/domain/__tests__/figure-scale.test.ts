@@ -1,6 +1,6 @@
 import { createFigureScaler, MAX_GROUP_PIXEL_COUNT } from "../figure-scale";
 
-const GALLERY_FIGURE = { width: 339, height: 660, isGalleryImage: true };
+const GALLERY_FIGURE = { width: 339, height: 570, isGalleryImage: true };
 const PLAN_FIGURE = { width: 211, height: 380 };
 
 function createScaler(imageCount: number) {
@@ -13,7 +13,7 @@ test("prints 10 long films at 240 dpi", () => {
 
 test.each([100, 1000])("limits the total pixel count of %i images", (imageCount) => {
   const scale = createScaler(imageCount)(GALLERY_FIGURE);
-  expect(imageCount * 339 * 660 * scale ** 2).toBeCloseTo(MAX_GROUP_PIXEL_COUNT);
+  expect(imageCount * 339 * 570 * scale ** 2).toBeCloseTo(MAX_GROUP_PIXEL_COUNT);
 });
 
 test("prints a plan at 240 dpi beside 100 images", () => {

@@ -69,7 +69,7 @@ describe("patient data", () => {
 
   test("prints a follow-up, including a pain score of 0", async () => {
     const { text } = await renderReport(buildCaseWithText("Well"));
-    expect(text).toContain("|14 Dec 2026|Interval|Well|Range of motion|120°|Pain|0 / 10|Outcome|Well|");
+    expect(text).toContain("|14 Dec 2026|Interval|Well|Range of motion|120°|Pain|0/10|Outcome|Well|");
   });
 });
 

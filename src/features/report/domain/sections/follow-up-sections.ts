@@ -9,7 +9,7 @@ function buildFollowUpBlocks(followUp: FollowUp, context: ReportContext): Report
   const fields: ReportField[] = [];
   if (intervalLabel) fields.push({ label: t("followUps.interval"), value: intervalLabel, isUserText: true });
   if (romDeg !== null) fields.push({ label: t("followUps.rom"), value: `${romDeg}°` });
-  if (pain !== null) fields.push({ label: t("followUps.pain"), value: `${pain} / ${MAX_PAIN}` });
+  if (pain !== null) fields.push({ label: t("followUps.pain"), value: `${pain}/${MAX_PAIN}` });
   return [
     { kind: "subheading", text: context.formatter.formatDate(date), details: imageNames.join(", ") },
     ...(fields.length === 0 ? [] : [{ kind: "fields", fields } as const]),

@@ -7,14 +7,15 @@ const COLUMN_COUNT = 2;
 const FIGURE_WIDTH = (PAGE_CONTENT_WIDTH - FIGURE_GAP) / COLUMN_COUNT;
 const OVERLAY_SCALE = 0.75;
 const MIN_HEIGHT = 160;
-/** Two rows fit a page. */
-const MAX_HEIGHT = 400;
-/** A long-leg or whole-spine film is unreadable at half a page. */
-const LONG_FILM_HEIGHT = 660;
+/** A page fits this row and a row of long films. */
+const MAX_HEIGHT = 370;
+/** A long-leg or whole-spine film is unreadable at `MAX_HEIGHT`. */
+const LONG_FILM_HEIGHT = 570;
+const LONG_FILM_ASPECT_RATIO = 2;
 
-function computeRowHeight(images: readonly CaseImage[]): number {
-  const fullHeight = Math.max(...images.map((image) => (FIGURE_WIDTH * image.heightPx) / image.widthPx));
-  if (fullHeight >= LONG_FILM_HEIGHT) return LONG_FILM_HEIGHT;
+function computeFigureHeight({ widthPx, heightPx }: CaseImage): number {
+  if (heightPx / widthPx >= LONG_FILM_ASPECT_RATIO) return LONG_FILM_HEIGHT;
+  const fullHeight = (FIGURE_WIDTH * heightPx) / widthPx;
   return Math.round(Math.min(Math.max(fullHeight, MIN_HEIGHT), MAX_HEIGHT));
 }
 
@@ -22,7 +23,7 @@ function buildImageRow(images: readonly CaseImage[], context: ReportContext): Re
   const figures = images.map((image) => ({
     scene: buildAnnotatedScene(image, context),
     width: FIGURE_WIDTH,
-    height: computeRowHeight(images),
+    height: computeFigureHeight(image),
     overlayScale: OVERLAY_SCALE,
     caption: getImageTitle(image, context),
     userTexts: [...(image.caption ? [image.caption] : []), ...listAnnotationTexts(image, context)],

@@ -23,13 +23,15 @@ function buildMeasurementBlocks(measurement: Measurement, valueContext: ValueCon
   const { i18n } = valueContext;
   const t = i18n.getFixedT(null, "report");
   const role = measurement.role === "reference" ? i18n.t("measurement:roles.reference") : null;
+  const values = formatValues(measurement, valueContext);
+  const hasRanges = values.some(({ rangeText }) => rangeText !== null);
   const columns = [
     { title: joinDetails([getMeasurementTitle(measurement, i18n), role]), widthPct: NAME_COLUMN_PCT },
     { title: t("measurements.value"), widthPct: 21 },
-    { title: t("measurements.range"), widthPct: 18 },
-    { title: t("measurements.status"), widthPct: 17 },
+    { title: hasRanges ? t("measurements.range") : "", widthPct: 18 },
+    { title: hasRanges ? t("measurements.status") : "", widthPct: 17 },
   ];
-  const rows = formatValues(measurement, valueContext).map((value) => [
+  const rows = values.map((value) => [
     buildNameCell(value),
     buildValueCell(value),
     buildRangeCell(value),
