@@ -30,6 +30,9 @@ test("export of a planned case", async ({ app, page }) => {
   await expect(app.getText("Preview")).toBeVisible();
   await captureScreen(page, "export-report");
 
+  await app.getText("Measurements").evaluate((heading) => heading.scrollIntoView());
+  await captureScreen(page, "export-report-measurements");
+
   await app.getText("After: simulation").evaluate((caption) => caption.scrollIntoView({ block: "end" }));
   await captureScreen(page, "export-report-plan");
 

@@ -7,16 +7,17 @@ import { ListRow } from "../../../components/list-row";
 import { MenuSheet } from "../../../components/modals/menu-sheet";
 import { RowGroup } from "../../../components/row-group";
 import { SwitchRow } from "../../../components/switch-row";
-import { joinDetails } from "../../../core/i18n/join-details";
 import { useAppNavigation } from "../../../navigation/routes";
 import { getImageTitle } from "../../report/domain/report-context";
 import type { ExportRequest } from "../domain/export-request";
 
 const MAX_EXAMPLE_COUNT = 5;
 
-function formatExamples(nearMatches: readonly string[]): string {
-  const examples = nearMatches.slice(0, MAX_EXAMPLE_COUNT);
-  return joinDetails(examples.length < nearMatches.length ? [...examples, "…"] : examples);
+function NearMatchWarning({ nearMatches }: { nearMatches: readonly string[] }): ReactElement {
+  const { t } = useTranslation("export");
+  const quotations = nearMatches.slice(0, MAX_EXAMPLE_COUNT).map((text) => t("quotation", { text }));
+  const examples = quotations.join(", ") + (nearMatches.length > MAX_EXAMPLE_COUNT ? ", …" : "");
+  return <Banner tone="warning" message={t("nearMatches", { count: nearMatches.length, examples })} />;
 }
 
 interface PrivacyOptionsProps {
@@ -65,12 +66,7 @@ export function PrivacyOptions({
         )}
       </RowGroup>
       {!isAnonymized && <Banner tone="warning" message={t("anonymize.off")} />}
-      {nearMatches.length > 0 && (
-        <Banner
-          tone="warning"
-          message={t("nearMatches", { count: nearMatches.length, examples: formatExamples(nearMatches) })}
-        />
-      )}
+      {nearMatches.length > 0 && <NearMatchWarning nearMatches={nearMatches} />}
       <MenuSheet
         title={t("hideArea")}
         items={imageItems}

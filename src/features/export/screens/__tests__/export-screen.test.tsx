@@ -29,6 +29,11 @@ test("highlights and counts near matches", async () => {
   expect(screen.getByText(/^1 highlighted word/)).toBeOnTheScreen();
 });
 
+test("names the near matches in the warning", async () => {
+  await openExport(TEXT_CASE);
+  expect(screen.getByText(/may identify the patient: “no”$/)).toBeOnTheScreen();
+});
+
 test("previews the stored text, with a warning, when Anonymise is off", async () => {
   await openExport(TEXT_CASE);
   await pressControl("switch", /Anonymise/);
