@@ -44,6 +44,8 @@ interface CanvasControlsProps extends CanvasSlots {
 
 /** In a lower viewport the buttons form two columns. */
 const MIN_COLUMN_HEIGHT = 330;
+/** In a lower viewport the nudge button would cover the buttons above it. */
+const MIN_NUDGE_HEIGHT = 165;
 
 export const CanvasControls = memo(function CanvasControls(props: CanvasControlsProps): ReactElement {
   const { filePath, viewportHeight, canNudge, openControl, onOpenControl, onCornerLayout } = props;
@@ -52,6 +54,7 @@ export const CanvasControls = memo(function CanvasControls(props: CanvasControls
   const isStylusHintVisible = useStylusStore((state) => state.isHintVisible);
   const hint = isStylusHintVisible && stylusMode.isOn ? t("stylus.hint") : props.hint;
   const isAdjusted = useDisplaySettings(filePath) !== DEFAULT_DISPLAY_SETTINGS;
+  const hasNudgeButton = canNudge && openControl !== "display" && viewportHeight >= MIN_NUDGE_HEIGHT;
   const hasTwoColumns = viewportHeight < MIN_COLUMN_HEIGHT;
 
   function getToggleProps(control: OpenControl): { isOn: boolean; onPress: () => void } {
@@ -115,7 +118,7 @@ export const CanvasControls = memo(function CanvasControls(props: CanvasControls
       )}
       {renderCorner(
         "bottomRight",
-        canNudge && openControl !== "display" && (
+        hasNudgeButton && (
           <>
             {openControl === "nudge" && <NudgePad onNudge={props.onNudge} />}
             <IconButton

@@ -9,6 +9,8 @@ import { formatValue, type FormattedValue } from "../../measurement/domain/forma
 import { useStoredValueContext } from "../hooks/use-workspace";
 
 const COLUMNS = ["own", "reference", "difference"] as const;
+/** A larger header would break inside its only word. */
+const HEADER_MAX_FONT_SCALE = 1.3;
 
 function ValueCell({ value }: { value: FormattedValue }): ReactElement {
   return (
@@ -55,7 +57,11 @@ export function ComparisonTable({ comparisons }: { comparisons: readonly ValueCo
         <View style={styles.name} />
         {COLUMNS.map((column) => (
           <View key={column} style={styles.cell}>
-            <AppText variant="smallStrong" color="textSecondary">
+            <AppText
+              variant="smallStrong"
+              color="textSecondary"
+              maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}
+            >
               {t(`comparison.${column}`)}
             </AppText>
           </View>
