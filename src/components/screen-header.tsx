@@ -58,5 +58,5 @@ const useStyles = createStylesHook((palette) => ({
     alignItems: "center",
     paddingHorizontal: spacing.xs + spacing.xxs,
   },
-  titles: { flex: 1, padding: spacing.xs },
+  titles: { flex: 1, paddingVertical: spacing.xs },
 }));
