@@ -1,3 +1,4 @@
+import { convertReferenceValues } from "../../calibration/domain/convert-reference-values";
 import { recomputeMeasurement } from "../../measurement/domain/compute-measurement";
 import type { Measurement } from "../../measurement/domain/measurement";
 import type { OsteotomyPlan } from "../../osteotomy/domain/osteotomy-plan";
@@ -9,6 +10,8 @@ import { applyTablePatch, computeTablePatch, type TablePatch } from "./table-pat
 export interface MeasurementPatch extends TablePatch<Measurement> {
   /** Plans that were deleted together with one of `insertedRecords`. */
   restoredPlans: OsteotomyPlan[];
+  /** The image's scale when `insertedRecords` were read. It gives the unit of their reference lengths. */
+  pxPerMm: number | null;
 }
 
 /** What a patch does to the records that depend on its measurements. */
@@ -20,7 +23,14 @@ export interface PatchEffects {
 }
 
 export function createPatch(members: Partial<MeasurementPatch>): MeasurementPatch {
-  return { insertedRecords: [], updatedFieldsById: {}, deletedIds: [], restoredPlans: [], ...members };
+  return {
+    insertedRecords: [],
+    updatedFieldsById: {},
+    deletedIds: [],
+    restoredPlans: [],
+    pxPerMm: null,
+    ...members,
+  };
 }
 
 export function createUpdatePatch(measurementId: string, fields: Partial<Measurement>): MeasurementPatch {
@@ -30,10 +40,10 @@ export function createUpdatePatch(measurementId: string, fields: Partial<Measure
 /** A draft of a stored measurement changes its geometry only, so a note or a role set meanwhile stays. */
 export function createSavePatch(
   drafts: readonly Measurement[],
-  { measurements }: ImageRecords,
+  { measurements, image }: ImageRecords,
   createdAt: string,
 ): MeasurementPatch {
-  const patch = createPatch({});
+  const patch = createPatch({ pxPerMm: image.pxPerMm });
   for (const draft of drafts) {
     const { id, points, side, anteriorDirection, options } = draft;
     if (measurements.some((measurement) => measurement.id === id)) {
@@ -50,6 +60,7 @@ export function computeMeasurementPatch(source: ImageRecords, target: ImageRecor
   return {
     ...computeTablePatch(source.measurements, target.measurements),
     restoredPlans: computeTablePatch(source.plans, target.plans).insertedRecords,
+    pxPerMm: target.image.pxPerMm,
   };
 }
 
@@ -58,7 +69,11 @@ export function listPatchedMeasurements(
   { measurements, image }: ImageRecords,
   patch: MeasurementPatch,
 ): Measurement[] {
-  return applyTablePatch(measurements, patch)
+  const insertedRecords = patch.insertedRecords.map((measurement) => ({
+    ...measurement,
+    referenceValues: convertReferenceValues(measurement, patch.pxPerMm, image.pxPerMm),
+  }));
+  return applyTablePatch(measurements, { ...patch, insertedRecords })
     .filter((measurement) => !measurements.includes(measurement))
     .map((measurement) => recomputeMeasurement(measurement, image));
 }

@@ -31,9 +31,10 @@ export function useSaveDrafts(): SaveCommand {
   async function resolvePlanConflict(measurement: Measurement): Promise<Measurement | null> {
     const answer = await askAboutPlans(listPlans(records.plans, measurement.id), measurement, records.image);
     if (answer === null) return null;
-    return answer === "updatePlans"
-      ? measurement
-      : { ...measurement, id: await createUuid(database), role: "own", isHidden: false };
+    if (answer === "updatePlans") return measurement;
+    // The draft's own reference lengths may predate a calibration.
+    const { referenceValues } = records.measurements.find(({ id }) => id === measurement.id) ?? measurement;
+    return { ...measurement, id: await createUuid(database), role: "own", isHidden: false, referenceValues };
   }
 
   const saveDrafts: SaveCommand["saveDrafts"] = async (onSaved) => {

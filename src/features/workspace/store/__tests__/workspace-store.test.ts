@@ -117,6 +117,16 @@ describe("undo", () => {
     expect(plans[0].wedgeMm).toBeCloseTo(plan.wedgeMm / 2);
   });
 
+  test("restores a typed reference length in pixels once the calibration is removed", async () => {
+    const workspace = await openStore({ measurements: [{ ...limb, referenceValues: { limbLength: 800 } }] });
+    await workspace.commitPatch(deleteLimbPatch);
+    await upsertImage(workspace.database, { ...image, pxPerMm: null, calibration: null });
+
+    await workspace.undoStep();
+
+    expect((await workspace.loadRecords()).measurements[0].referenceValues).toEqual({ limbLength: 2000 });
+  });
+
   test("keeps a field that another screen has written since", async () => {
     const workspace = await openStore({ measurements: [limb] });
     await workspace.commitPatch(createUpdatePatch(limb.id, { isHidden: true }));
