@@ -81,7 +81,7 @@ export function AnnotationPanel({ editor, children }: AnnotationPanelProps): Rea
             icon={Trash}
             color="danger"
             label={t("delete")}
-            onPress={editor.deleteSelected}
+            onPress={editor.deleteSelection}
           />
         )}
       </View>

@@ -48,7 +48,7 @@ export interface AnnotationEditor {
   selectTool: (tool: AnnotationTool) => void;
   selectAnnotation: (id: string | null) => void;
   changeStyle: (changes: Partial<AnnotationStyle>) => void;
-  deleteSelected: () => void;
+  deleteSelection: () => void;
   editSelectedText: () => void;
   submitText: (text: string) => void;
   closeTextRequest: () => void;
@@ -63,8 +63,8 @@ export function useAnnotationEditor({ image, annotations, onChange }: EditorOpti
   const [selectedHandleKey, setSelectedHandleKey] = useState<string | null>(null);
   const [draggedAnnotation, setDraggedAnnotation] = useState<Annotation | null>(null);
   const [textRequest, setTextRequest] = useState<TextRequest | null>(null);
-  const selected = annotations.find(({ id }) => id === selectedId);
-  const displayed = selected && (draggedAnnotation ?? selected);
+  const selectedAnnotation = annotations.find(({ id }) => id === selectedId);
+  const displayedAnnotation = selectedAnnotation && (draggedAnnotation ?? selectedAnnotation);
 
   const savedGroups = useMemo(
     () =>
@@ -98,10 +98,11 @@ export function useAnnotationEditor({ image, annotations, onChange }: EditorOpti
     );
   }
 
-  function updateSelected(changes: Partial<Annotation>): void {
-    if (!selected) return;
-    const updated = { ...selected, ...changes };
-    if (!shallow(updated, selected)) onChange(replaceAnnotation(annotations, updated));
+  function updateSelection(changes: Partial<Annotation>): void {
+    if (!selectedAnnotation) return;
+    const updatedAnnotation = { ...selectedAnnotation, ...changes };
+    if (!shallow(updatedAnnotation, selectedAnnotation))
+      onChange(replaceAnnotation(annotations, updatedAnnotation));
   }
 
   function selectTool(nextTool: AnnotationTool): void {
@@ -116,26 +117,28 @@ export function useAnnotationEditor({ image, annotations, onChange }: EditorOpti
   }
 
   function dragHandle(key: string, position: Point, phase: EditPhase): void {
-    const moved = selected ? moveAnnotationHandle(selected, key, position, image) : null;
+    const movedAnnotation = selectedAnnotation
+      ? moveAnnotationHandle(selectedAnnotation, key, position, image)
+      : null;
     setSelectedHandleKey(key);
-    setDraggedAnnotation(phase === "move" ? moved : null);
-    if (moved && phase === "end") updateSelected(moved);
+    setDraggedAnnotation(phase === "move" ? movedAnnotation : null);
+    if (movedAnnotation && phase === "end") updateSelection(movedAnnotation);
   }
 
   function changeStyle(changes: Partial<AnnotationStyle>): void {
     setNextStyle({ ...nextStyle, ...changes });
-    updateSelected(changes);
+    updateSelection(changes);
   }
 
-  function deleteSelected(): void {
-    if (selected) onChange(annotations.filter((annotation) => annotation !== selected));
+  function deleteSelection(): void {
+    if (selectedAnnotation) onChange(annotations.filter((annotation) => annotation !== selectedAnnotation));
     setSelectedId(null);
   }
 
   function submitText(text: string): void {
     const position = textRequest?.position;
     if (position) addAnnotation({ kind: "text", geometry: { points: [position] }, text });
-    else updateSelected({ text });
+    else updateSelection({ text });
     setTool("select");
   }
 
@@ -151,8 +154,8 @@ export function useAnnotationEditor({ image, annotations, onChange }: EditorOpti
   return {
     savedGroups,
     canvasProps: {
-      activeShapes: displayed && buildSelectedShapes(displayed, image),
-      handles: displayed && buildAnnotationHandles(displayed, image),
+      activeShapes: displayedAnnotation && buildSelectedShapes(displayedAnnotation, image),
+      handles: displayedAnnotation && buildAnnotationHandles(displayedAnnotation, image),
       selectedHandleKey,
       placementColor: nextStyle.color,
       drawing: getDrawing(),
@@ -163,15 +166,15 @@ export function useAnnotationEditor({ image, annotations, onChange }: EditorOpti
       onSelectGroup: tool === "freehand" ? undefined : selectAnnotation,
     },
     tool,
-    style: selected ?? nextStyle,
-    selectedId: selected?.id ?? null,
-    selectedKind: selected?.kind ?? null,
+    style: selectedAnnotation ?? nextStyle,
+    selectedId: selectedAnnotation?.id ?? null,
+    selectedKind: selectedAnnotation?.kind ?? null,
     textRequest,
     selectTool,
     selectAnnotation,
     changeStyle,
-    deleteSelected,
-    editSelectedText: () => setTextRequest({ position: null, initialText: selected?.text ?? "" }),
+    deleteSelection,
+    editSelectedText: () => setTextRequest({ position: null, initialText: selectedAnnotation?.text ?? "" }),
     submitText,
     closeTextRequest: () => setTextRequest(null),
   };

@@ -75,7 +75,7 @@ function Workspace(screenProps: ScreenProps<"Workspace">): ReactElement {
   function deleteSelection(): void {
     if (hasDraft) removeSelectedPoint();
     else if (selectedMeasurement) void deleteMeasurements(activeMeasurements);
-    else annotationEditor.deleteSelected();
+    else annotationEditor.deleteSelection();
   }
 
   const openMenu = (measurementId: string): void => setMenu({ measurementId, isOpen: true });
