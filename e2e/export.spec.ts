@@ -207,6 +207,20 @@ test("markup in every text field prints as text", async ({ app }) => {
   expect(text.split(markup)).toHaveLength(USER_TEXT_COUNT + 1);
 });
 
+test("the preview has the PDF's text, in the same order", async ({ app, page }) => {
+  await page.setViewportSize({ width: 1200, height: 4000 });
+  await openExport(app, buildCaseWithText("QZ, 54F, knee"));
+  const preview = page.getByTestId("export-preview");
+  await expect(preview).toContainText("Outcome");
+  const { pageTexts } = await readPdf((await exportFile(app, "PDF")).bytes);
+
+  // The labels of a picture are pixels in the PDF, and the preview has no page numbers.
+  await page.addStyleTag({ content: "[role=img] { display: none !important }" });
+  const pdfText = pageTexts.map((text) => text.replace(/\n\d+ \/ \d+$/, "")).join("");
+  const previewText = (await preview.innerText()).split(".pdf")[1];
+  expect(previewText.replace(/\s/g, "")).toBe(pdfText.replace(/\s/g, ""));
+});
+
 test("text in any script is selectable in the PDF", async ({ app }) => {
   const words = ["Łękotka", "Колено", "γόνατο", "膝关节", "무릎", "ركبة", "ברך", "घुटना", "เข่า", "🦴"];
   const contents = { ...buildPlainCase(100, 100), images: [] };
