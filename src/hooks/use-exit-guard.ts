@@ -2,6 +2,7 @@ import { useNavigation, usePreventRemove } from "@react-navigation/native";
 import type { TFunction } from "i18next";
 import { useRef } from "react";
 import { useTranslation } from "react-i18next";
+import { cancelDialogRequest } from "../components/modals/modal-store";
 import { requestConfirmation } from "../components/modals/request-choice";
 
 interface ExitGuard {
@@ -36,6 +37,8 @@ export function useExitGuard(hasUnsavedWork: boolean, onDiscard?: () => Promise<
   return {
     allowExit: () => {
       isExitAllowedRef.current = true;
+      // The question is still open if the user pressed Back during the save.
+      cancelDialogRequest();
     },
   };
 }

@@ -73,5 +73,5 @@ test("reveals further images on request", async () => {
 
   await pressButtons("Show 2 more");
 
-  expect(screen.getByLabelText("Pre-op image 8")).toBeOnTheScreen();
+  expect(await screen.findByLabelText("Pre-op image 8")).toBeOnTheScreen();
 });

@@ -137,6 +137,21 @@ test("an unreadable file is named with its cause", async () => {
   expect(await screen.findByText(/^Letter.pdf: This is a PDF/)).toBeOnTheScreen();
 });
 
+test("a save that completes closes the exit question that was asked meanwhile", async () => {
+  const { services } = await openReview();
+  const { resizeImage } = services.imageEditor;
+  let resumeSave;
+  const resumption = new Promise((resolve) => (resumeSave = resolve));
+  services.imageEditor.resizeImage = (request) => resumption.then(() => resizeImage(request));
+  await pressButtons("Save image", "Back");
+  await screen.findByText("Discard your changes?");
+
+  resumeSave();
+
+  await screen.findByLabelText("Pre-op image 1");
+  expect(screen.queryByText("Discard your changes?")).toBeNull();
+});
+
 test("discarding the review leaves no file", async () => {
   const { storage } = await openReview();
   await pressButtons("Back");
