@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { StyleSheet, Text, type TextProps } from "react-native";
 import { usePalette } from "../theme/surface";
 import { MAX_FONT_SCALE, typography, type PaletteColor, type TextVariant } from "../theme/tokens";
@@ -8,7 +8,8 @@ interface AppTextProps extends TextProps {
   color?: PaletteColor;
 }
 
-export function AppText({
+/** Memoized, so that the constant texts beside a value that follows a drag do not render with it. */
+export const AppText = memo(function AppText({
   variant = "body",
   color = "text",
   style,
@@ -22,6 +23,6 @@ export function AppText({
       {...textProps}
     />
   );
-}
+});
 
 const styles = StyleSheet.create(typography);

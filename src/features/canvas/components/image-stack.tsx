@@ -3,7 +3,7 @@ import { Image, StyleSheet, View } from "react-native";
 import type { Point } from "../../../core/geometry/point";
 import { expandRect, getBoundingRect, type Rect } from "../../../core/geometry/rect";
 import { overlayColors } from "../../../theme/tokens";
-import { computeClipFrames } from "../domain/clip-frames";
+import { computeClipFrames, type ClipFrame } from "../domain/clip-frames";
 import { computeBlendOverlays, type DisplaySettings } from "../domain/display-settings";
 import { getImageRect, type ImageLayer, type ImageSize, type Rotation } from "../domain/scene";
 import {
@@ -12,6 +12,7 @@ import {
   getRotateStep,
   getRotationSteps,
   transformStyles,
+  type TransformStep,
 } from "./transform-styles";
 
 export interface RotationFrameProps {
@@ -82,21 +83,41 @@ function StaticRotationFrame({ rotations, children }: RotationFrameProps): React
   return <View style={[transformStyles.frame, { transform }]}>{children}</View>;
 }
 
-/** Clips `children` with views, because an SVG image is downsampled on Android. */
-function PolygonClip({ polygon, children }: { polygon: readonly Point[]; children: ReactNode }): ReactNode {
+/** Maps a clip frame's coordinates back to the image's layout. Empty without a frame. */
+function getExitSteps(frame: ClipFrame | undefined, pixelLength: number): TransformStep[] {
+  if (frame === undefined) return [];
+  const { x, y } = frame.rect;
+  return [{ translateX: -x * pixelLength }, { translateY: -y * pixelLength }, getRotateStep(-frame.angleDeg)];
+}
+
+/**
+ * Clips `children` with nested views, because an SVG image is downsampled on Android.
+ * Each view undoes its parent's transform before it applies its own.
+ */
+function PolygonClip({
+  polygon,
+  children,
+}: {
+  polygon: readonly Point[];
+  children: ReactNode;
+}): ReactElement {
   const pixelLength = getPixelLength();
-  return computeClipFrames(polygon).reduce((content, { angleDeg, rect }) => {
-    const x = rect.x * pixelLength;
-    const y = rect.y * pixelLength;
+  const frames = computeClipFrames(polygon);
+  const innermostView = (
+    <View style={[transformStyles.frame, { transform: getExitSteps(frames[0], pixelLength) }]}>
+      {children}
+    </View>
+  );
+  return frames.reduce((content, { angleDeg, rect }, index) => {
     const size = { width: rect.width * pixelLength, height: rect.height * pixelLength };
-    const transform = [getRotateStep(angleDeg), { translateX: x }, { translateY: y }];
-    const inverseTransform = [{ translateX: -x }, { translateY: -y }, getRotateStep(-angleDeg)];
-    return (
-      <View style={[transformStyles.frame, styles.clip, size, { transform }]}>
-        <View style={[transformStyles.frame, { transform: inverseTransform }]}>{content}</View>
-      </View>
-    );
-  }, children);
+    const transform = [
+      ...getExitSteps(frames[index + 1], pixelLength),
+      getRotateStep(angleDeg),
+      { translateX: rect.x * pixelLength },
+      { translateY: rect.y * pixelLength },
+    ];
+    return <View style={[transformStyles.frame, styles.clip, { ...size, transform }]}>{content}</View>;
+  }, innermostView);
 }
 
 /** The image at full resolution with its masks, layers and display settings, in the image's layout. */

@@ -3,7 +3,7 @@ import type { Rect } from "../../../core/geometry/rect";
 import type { Rotation } from "../domain/scene";
 import type { ViewTransform } from "../domain/view-transform";
 
-type TransformStep =
+export type TransformStep =
   | { translateX: number }
   | { translateY: number }
   | { scaleX: number }

@@ -14,6 +14,7 @@ import { appendSample, listSamples, type Stroke } from "../domain/stroke";
 import { clampToImage, convertToImage, type ViewTransform } from "../domain/view-transform";
 import { showStylusHint } from "../store/stylus-store";
 import type { SettledView, Viewport } from "../store/viewport";
+import { useCoalescedMoves } from "./use-coalesced-moves";
 import { useStableCallback } from "./use-stable-callback";
 
 /** Positions are in image pixels, and inside the image. */
@@ -109,10 +110,11 @@ export function useCanvasEvents(
     if (target.kind === "placement" && phase === "end") placePoint(position);
   }
 
-  return useStableCallback((event) => {
+  const handleEvent = useStableCallback((event: CanvasEvent) => {
     if (event.kind === "mark") handleMark(event);
     else if (event.kind === "tap") handleTap(event.screenPosition, event.transform);
     else if (event.kind === "navigationEnd") viewport.endNavigation(event.transform);
     else showStylusHint();
   });
+  return useCoalescedMoves(handleEvent);
 }

@@ -163,23 +163,23 @@ function deriveSchwabModifiers(results: readonly Measurement[], context: ValueCo
   const verticalAxisMm = context.isCalibrated ? findNewestValue(results, "sagittalVerticalAxis") : null;
   const modifiers = [
     {
-      name: i18n.t("measurement:findings.lordosisMismatch"),
+      nameKey: "measurement:findings.lordosisMismatch",
       value: findLordosisMismatch(results),
       scale: SCHWAB_MISMATCH,
     },
     {
-      name: i18n.t("tools:values.sagittalVerticalAxis.short"),
+      nameKey: "tools:values.sagittalVerticalAxis.short",
       value: verticalAxisMm,
       scale: SCHWAB_VERTICAL_AXIS,
     },
     {
-      name: i18n.t("tools:values.pelvicTilt.short"),
+      nameKey: "tools:values.pelvicTilt.short",
       value: findNewestValue(results, "pelvicTilt"),
       scale: SCHWAB_PELVIC_TILT,
     },
   ] as const;
-  const grades = modifiers.flatMap(({ name, value, scale }) =>
-    value === null ? [] : [`${name} (${classifyValue(value, scale)})`],
+  const grades = modifiers.flatMap(({ nameKey, value, scale }) =>
+    value === null ? [] : [`${i18n.t(nameKey)} (${classifyValue(value, scale)})`],
   );
   if (grades.length === 0) return [];
   return attributeFinding(

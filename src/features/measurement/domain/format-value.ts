@@ -1,4 +1,5 @@
 import type { i18n as I18n } from "i18next";
+import { getCachedTranslator } from "../../../core/i18n/cached-translator";
 import { roundToDecimals, type Formatter } from "../../../core/i18n/formatter";
 import type { CaseImage } from "../../images/domain/case-image";
 import type { Measurement } from "./measurement";
@@ -119,13 +120,13 @@ function findDisplayRange(
 export function formatRange(definition: ValueDefinition, context: ValueContext): string | null {
   const range = findDisplayRange(definition, context);
   if (range === null) return null;
-  const { i18n } = context;
+  const t = getCachedTranslator(context.i18n);
   const max = formatBound(range.max, context) + UNIT_SUFFIXES[definition.unit];
   if (range.min === undefined)
-    return i18n.t(range.isMaxExclusive ? "measurement:range.under" : "measurement:range.upTo", { max });
+    return t(range.isMaxExclusive ? "measurement:range.under" : "measurement:range.upTo", { max });
   const min = formatBound(range.min, context);
   // A dash is hard to read next to a minus sign.
-  return range.min < 0 ? i18n.t("measurement:range.fromTo", { min, max }) : `${min}–${max}`;
+  return range.min < 0 ? t("measurement:range.fromTo", { min, max }) : `${min}–${max}`;
 }
 
 function compareWithRange(
@@ -135,6 +136,7 @@ function compareWithRange(
 ): RangeComparison {
   const range = findDisplayRange(definition, context);
   if (range === null || !definition.reference) return NO_COMPARISON;
+  const t = getCachedTranslator(context.i18n);
   const status = getRangeStatus(roundedValue, range);
   const bound = status === "below" && range.min !== undefined ? range.min : range.max;
   const { min, max, step } = definition.reference.gauge;
@@ -144,7 +146,7 @@ function compareWithRange(
   );
   return {
     isOutOfRange: status !== "within",
-    statusText: context.i18n.t(`measurement:status.${status}`, { bound: formatBound(bound, context) }),
+    statusText: t(`measurement:status.${status}`, { bound: formatBound(bound, context) }),
     rangeText: formatRange(definition, context),
     gauge: { scale: { min, max, tickLabels }, band: range },
   };
@@ -153,12 +155,13 @@ function compareWithRange(
 function findDirection({ directions }: ValueDefinition, roundedValue: number, i18n: I18n): string | null {
   if (roundedValue === 0) return null;
   const directionKey = roundedValue < 0 ? directions?.negative : directions?.positive;
-  return directionKey ? i18n.t(`tools:directions.${directionKey}`) : null;
+  return directionKey ? getCachedTranslator(i18n)(`tools:directions.${directionKey}`) : null;
 }
 
 /** The one wording of a value, shared by the screen, the PNG and the PDF. */
 export function formatValue(key: ValueKey, value: number, context: ValueContext): FormattedValue {
   const { i18n, formatter } = context;
+  const t = getCachedTranslator(i18n);
   const definition = getValueDefinition(key);
   const { unit } = definition;
   const displayUnit = getDisplayUnit(unit, context);
@@ -170,12 +173,12 @@ export function formatValue(key: ValueKey, value: number, context: ValueContext)
   const textParts = [
     formatQuantity(textValue, unit, context),
     direction,
-    isUncalibrated && i18n.t("measurement:uncalibrated"),
+    isUncalibrated && t("measurement:uncalibrated"),
   ];
   return {
     key,
-    name: i18n.t(`tools:values.${key}.short`),
-    fullName: i18n.t(`tools:values.${key}.name`),
+    name: t(`tools:values.${key}.short`),
+    fullName: t(`tools:values.${key}.name`),
     roundedValue,
     number: formatter.formatNumber(value, getDecimalCount(unit, context)),
     unitSuffix: UNIT_SUFFIXES[displayUnit],

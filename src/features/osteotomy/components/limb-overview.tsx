@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 import { AppText } from "../../../components/app-text";
+import { useThrottledValue } from "../../../hooks/use-throttled-value";
 import { Touchable } from "../../../components/touchable";
 import type { Size } from "../../../core/geometry/rect";
 import { overlayColors, palettes, radii, spacing } from "../../../theme/tokens";
@@ -20,6 +21,8 @@ const MINIMAP_SIZES = [
   { minCanvasHeight: 190, size: { width: 44, height: 108 } },
 ];
 const MINIMAP_OVERLAY_SCALE = 0.6;
+/** One move of a drag shifts the minimap by a fraction of a point, so it needs no render per move. */
+const MINIMAP_INTERVAL_MS = 150;
 
 interface LimbSceneProps extends Size {
   view: PlanView;
@@ -41,6 +44,12 @@ const LimbScene = memo(function LimbScene({ view, solution, ...sceneProps }: Lim
   );
 });
 
+function MinimapScene(size: Size): ReactElement {
+  const view = usePlannerState((state) => state.view);
+  const solution = useThrottledValue(usePlanSolution(), MINIMAP_INTERVAL_MS);
+  return <LimbScene {...size} view={view} solution={solution} overlayScale={MINIMAP_OVERLAY_SCALE} />;
+}
+
 /** The whole limb in a corner of the canvas. Pressing it zooms to the cuts. */
 export function Minimap({
   viewport,
@@ -50,14 +59,11 @@ export function Minimap({
   onPress: () => void;
 }): ReactElement | null {
   const { t } = useTranslation("osteotomy");
-  const view = usePlannerState((state) => state.view);
   const canvasHeight = useStore(
     viewport.settledView,
     (settledView) => settledView?.bounds.viewport.height ?? 0,
   );
   const size = MINIMAP_SIZES.find(({ minCanvasHeight }) => canvasHeight >= minCanvasHeight)?.size;
-  // Deferred, like the panes, so that an overview never delays the frame of a drag.
-  const solution = useDeferredValue(usePlanSolution());
   if (size === undefined) return null;
   return (
     <Touchable
@@ -65,7 +71,7 @@ export function Minimap({
       onPress={() => onPress()}
       style={[floatingStyles.card, styles.minimap]}
     >
-      <LimbScene {...size} view={view} solution={solution} overlayScale={MINIMAP_OVERLAY_SCALE} />
+      <MinimapScene {...size} />
     </Touchable>
   );
 }
@@ -74,6 +80,7 @@ export function Minimap({
 export function LimbPane({ view }: { view: PlanView }): ReactElement {
   const { t } = useTranslation("osteotomy");
   const [size, setSize] = useState<Size | null>(null);
+  // Deferred, so that an overview never delays the frame of a drag.
   const solution = useDeferredValue(usePlanSolution());
   const isPending = view === "after" && solution === null;
   return (
