@@ -1,6 +1,7 @@
-import { lazy, type ComponentType } from "react";
+import type { ComponentType } from "react";
 import CaseLibraryScreen from "../features/case-library/screens/case-library-screen";
 import type { Surface } from "../theme/tokens";
+import { createLazyScreen } from "./lazy-screen";
 import type { RouteName, ScreenProps } from "./routes";
 
 export interface ScreenDefinition<Name extends RouteName> {
@@ -16,106 +17,106 @@ export const SCREENS: { [Name in RouteName]: ScreenDefinition<Name> } = {
   CaseEditor: {
     surface: "light",
     path: "case-editor",
-    component: lazy(() => import("../features/cases/screens/case-editor-screen")),
+    component: createLazyScreen(() => import("../features/cases/screens/case-editor-screen")),
   },
   CaseDetail: {
     surface: "light",
     path: "cases/:caseId",
-    component: lazy(() => import("../features/case-detail/screens/case-detail-screen")),
+    component: createLazyScreen(() => import("../features/case-detail/screens/case-detail-screen")),
   },
   FindingsEditor: {
     surface: "light",
     path: "cases/:caseId/findings",
-    component: lazy(() => import("../features/cases/screens/findings-editor-screen")),
+    component: createLazyScreen(() => import("../features/cases/screens/findings-editor-screen")),
   },
   FollowUpEditor: {
     surface: "light",
     path: "cases/:caseId/follow-up",
-    component: lazy(() => import("../features/follow-ups/screens/follow-up-editor-screen")),
+    component: createLazyScreen(() => import("../features/follow-ups/screens/follow-up-editor-screen")),
   },
   ImageImport: {
     surface: "dark",
     path: "cases/:caseId/add-image",
-    component: lazy(() => import("../features/images/screens/image-import-screen")),
+    component: createLazyScreen(() => import("../features/images/screens/image-import-screen")),
   },
   ImageDetails: {
     surface: "light",
     path: "images/:imageId/details",
-    component: lazy(() => import("../features/images/screens/image-details-screen")),
+    component: createLazyScreen(() => import("../features/images/screens/image-details-screen")),
   },
   Redaction: {
     surface: "dark",
     path: "images/:imageId/hidden-areas",
-    component: lazy(() => import("../features/images/screens/redaction-screen")),
+    component: createLazyScreen(() => import("../features/images/screens/redaction-screen")),
   },
   Workspace: {
     surface: "dark",
     path: "images/:imageId",
-    component: lazy(() => import("../features/workspace/screens/workspace-screen")),
+    component: createLazyScreen(() => import("../features/workspace/screens/workspace-screen")),
   },
   Calibration: {
     surface: "dark",
     path: "images/:imageId/calibration",
-    component: lazy(() => import("../features/calibration/screens/calibration-screen")),
+    component: createLazyScreen(() => import("../features/calibration/screens/calibration-screen")),
   },
   VerticalReference: {
     surface: "dark",
     path: "images/:imageId/vertical",
-    component: lazy(() => import("../features/calibration/screens/vertical-reference-screen")),
+    component: createLazyScreen(() => import("../features/calibration/screens/vertical-reference-screen")),
   },
   Planner: {
     surface: "dark",
     path: "cases/:caseId/planner",
-    component: lazy(() => import("../features/osteotomy/screens/planner-screen")),
+    component: createLazyScreen(() => import("../features/osteotomy/screens/planner-screen")),
   },
   Practice: {
     surface: "dark",
     path: "measurements/:referenceId/practice",
-    component: lazy(() => import("../features/workspace/screens/practice-screen")),
+    component: createLazyScreen(() => import("../features/workspace/screens/practice-screen")),
   },
   ReferenceValues: {
     surface: "light",
     path: "measurements/:measurementId/reference",
-    component: lazy(() => import("../features/comparison/screens/reference-values-screen")),
+    component: createLazyScreen(() => import("../features/comparison/screens/reference-values-screen")),
   },
   ImageComparison: {
     surface: "dark",
     path: "cases/:caseId/comparison",
-    component: lazy(() => import("../features/comparison/screens/image-comparison-screen")),
+    component: createLazyScreen(() => import("../features/comparison/screens/image-comparison-screen")),
   },
   Export: {
     surface: "light",
     path: "cases/:caseId/export",
-    component: lazy(() => import("../features/export/screens/export-screen")),
+    component: createLazyScreen(() => import("../features/export/screens/export-screen")),
   },
   CaseImport: {
     surface: "light",
     path: "import",
-    component: lazy(() => import("../features/archive/screens/case-import-screen")),
+    component: createLazyScreen(() => import("../features/archive/screens/case-import-screen")),
   },
   Backup: {
     surface: "light",
     path: "settings/backup",
-    component: lazy(() => import("../features/archive/screens/backup-screen")),
+    component: createLazyScreen(() => import("../features/archive/screens/backup-screen")),
   },
   LibraryRecovery: {
     surface: "light",
     path: "recovery",
-    component: lazy(() => import("../features/recovery/screens/library-recovery-screen")),
+    component: createLazyScreen(() => import("../features/recovery/screens/library-recovery-screen")),
   },
   Settings: {
     surface: "light",
     path: "settings",
-    component: lazy(() => import("../features/settings/screens/settings-screen")),
+    component: createLazyScreen(() => import("../features/settings/screens/settings-screen")),
   },
   About: {
     surface: "light",
     path: "settings/about",
-    component: lazy(() => import("../features/settings/screens/about-screen")),
+    component: createLazyScreen(() => import("../features/settings/screens/about-screen")),
   },
   Licenses: {
     surface: "light",
     path: "settings/licences",
-    component: lazy(() => import("../features/settings/screens/licenses-screen")),
+    component: createLazyScreen(() => import("../features/settings/screens/licenses-screen")),
   },
 };
