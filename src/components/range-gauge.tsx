@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { View, type DimensionValue, type TextStyle } from "react-native";
 import { createStylesHook } from "../theme/surface";
 import { radii, spacing } from "../theme/tokens";
@@ -31,6 +31,26 @@ function getLabelStyle(index: number, intervalCount: number): TextStyle {
   return { width, textAlign: "center" };
 }
 
+interface TickLabelProps {
+  text: string;
+  index: number;
+  intervalCount: number;
+}
+
+// Memoized, because the gauge renders on every move of a drag.
+const TickLabel = memo(function TickLabel({ text, index, intervalCount }: TickLabelProps): ReactElement {
+  return (
+    <AppText
+      variant="small"
+      color="textMuted"
+      maxFontSizeMultiplier={1.2}
+      style={getLabelStyle(index, intervalCount)}
+    >
+      {text}
+    </AppText>
+  );
+});
+
 /** A graduated scale with the reference band and a marker. The adjacent text carries the same information. */
 export function RangeGauge({ scale, band, value, isOutOfRange }: RangeGaugeProps): ReactElement {
   const styles = useStyles();
@@ -53,15 +73,7 @@ export function RangeGauge({ scale, band, value, isOutOfRange }: RangeGaugeProps
       </View>
       <View style={styles.labels}>
         {scale.tickLabels.map((label, index) => (
-          <AppText
-            key={label}
-            variant="small"
-            color="textMuted"
-            maxFontSizeMultiplier={1.2}
-            style={getLabelStyle(index, lastIndex)}
-          >
-            {label}
-          </AppText>
+          <TickLabel key={label} text={label} index={index} intervalCount={lastIndex} />
         ))}
       </View>
     </View>
