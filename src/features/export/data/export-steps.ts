@@ -97,7 +97,8 @@ function listArchiveSteps(context: ReportContext, { workDirectory, outputPath }:
     await archiver.createArchive(stagingDirectory, outputPath, signal);
   }
 
-  return [...maskingSteps, ...annotationSteps, ...reportSteps, { phase: "archive", runStep: writeArchive }];
+  // The captures separate the PDF from the ZIP, so that the garbage of the two does not add up.
+  return [...reportSteps, ...maskingSteps, ...annotationSteps, { phase: "archive", runStep: writeArchive }];
 }
 
 /** Returns the steps that, run in order, write `request` to `paths.outputPath`. Each handles one picture or file. */
