@@ -20,7 +20,8 @@ interface ExportControls {
   cancelExport: () => void;
 }
 
-export function useExport(request: ExportRequest): ExportControls {
+/** No export starts while `request` is null. */
+export function useExport(request: ExportRequest | null): ExportControls {
   const { t } = useTranslation(["export", "common"]);
   const services = useServices();
   const captureRef = useRef<OffscreenCaptureHandle>(null);
@@ -36,6 +37,7 @@ export function useExport(request: ExportRequest): ExportControls {
     signal: AbortSignal,
     reportProgress: (progress: ExportProgress) => void,
   ): Promise<void> {
+    if (request === null) return;
     if (captureRef.current === null) throw new Error("captureRef is not attached to an OffscreenCapture");
     const { captureElement } = captureRef.current;
     const captureFigure: ExportEnvironment["captureFigure"] = (figure, target) =>

@@ -20,12 +20,18 @@ import { useExportOptions } from "../hooks/use-export-options";
 interface LoadedExportScreenProps {
   storedContents: CaseContents;
   initialPictureId: string | undefined;
+  /** `storedContents` may lack an area that the user has just hidden. */
+  isReloading: boolean;
 }
 
-function LoadedExportScreen({ storedContents, initialPictureId }: LoadedExportScreenProps): ReactElement {
+function LoadedExportScreen({
+  storedContents,
+  initialPictureId,
+  isReloading,
+}: LoadedExportScreenProps): ReactElement {
   const { t } = useTranslation(["export", "common"]);
   const options = useExportOptions(storedContents, initialPictureId);
-  const { captureRef, progress, startExport, cancelExport } = useExport(options.request);
+  const { captureRef, progress, startExport, cancelExport } = useExport(isReloading ? null : options.request);
   const { caseRecord } = storedContents;
   const isExporting = progress !== null;
   const mainAction = isExporting ? (
@@ -39,6 +45,7 @@ function LoadedExportScreen({ storedContents, initialPictureId }: LoadedExportSc
     <Button
       icon={Share}
       label={t("start", { extension: options.request.format.toUpperCase() })}
+      isDisabled={isReloading}
       onPress={startExport}
     />
   );
@@ -57,8 +64,15 @@ export default function ExportScreen({ route }: ScreenProps<"Export">): ReactEle
   const query = useDatabaseQuery(["exportContents", caseId], (database) =>
     loadCaseContents(database, caseId),
   );
-  if (query.data === undefined) return <QueryStateScreen query={query} title={t("title")} />;
-  return <LoadedExportScreen storedContents={query.data} initialPictureId={planId ?? imageId} />;
+  // After a failed reload, `query.data` still holds the outdated case.
+  if (!query.isSuccess) return <QueryStateScreen query={query} title={t("title")} />;
+  return (
+    <LoadedExportScreen
+      storedContents={query.data}
+      initialPictureId={planId ?? imageId}
+      isReloading={query.isFetching}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

@@ -4,7 +4,8 @@ import type { SeedRecords } from "../../../../../dev/seed/insert-records";
 import { buildMeasurement } from "../../../../../dev/seed/measurement-builders";
 import { buildCase } from "../../../../../dev/seed/record-builders";
 import { renderApp } from "../../../../../dev/testing/render-app";
-import { pressControl } from "../../../../../dev/testing/screen-actions";
+import { pressButtons, pressControl } from "../../../../../dev/testing/screen-actions";
+import * as caseContentsLoader from "../../../report/data/load-case-contents";
 
 const TEXT_CASE = {
   cases: [buildCase({ label: "Knee", initials: "NO", age: 54, notes: "NO has no infection" })],
@@ -84,4 +85,26 @@ test("the ZIP's preview shows a practice note, which only case.json carries", as
   await openExport(convertToSeedRecords(contents));
   await pressControl("radio", /ZIP/);
   expect(screen.getByText("Second try on […]")).toBeOnTheScreen();
+});
+
+describe("after an area is hidden", () => {
+  async function hideArea(reloadCase: () => Promise<never>) {
+    await openExport(convertToSeedRecords(buildCaseWithText("Knee")));
+    await pressButtons(/^Hide area/, "Add area");
+    jest.spyOn(caseContentsLoader, "loadCaseContents").mockImplementation(reloadCase);
+    await pressButtons("Save");
+  }
+
+  afterEach(() => jest.mocked(caseContentsLoader.loadCaseContents).mockRestore());
+
+  test("no export starts until the case has reloaded", async () => {
+    await hideArea(() => new Promise(() => undefined));
+    expect(await screen.findByRole("button", { name: "Export PDF", disabled: true })).toBeOnTheScreen();
+  });
+
+  test("a failed reload does not offer the outdated case", async () => {
+    await hideArea(() => Promise.reject(new Error("Injected fault")));
+    await screen.findByText("Try again");
+    expect(screen.queryByText("Export PDF")).toBeNull();
+  });
 });
