@@ -72,7 +72,7 @@ test("an uncalibrated draft leads to Calibration and returns in millimetres", as
   await workspace.canvas.tapPoints(LINE_OF_200_PX);
 
   await app.tapButton("Calibrate to get millimetres");
-  await expect(app.getText("Tap one end of a known length")).toBeVisible();
+  await expect(app.getText("Tap one end of a ruler")).toBeVisible();
   await workspace.canvas.tapPoints([
     { x: 500, y: 800 },
     { x: 500, y: 1200 },
@@ -154,13 +154,13 @@ test("a half-typed note continues after a restart", async ({ app, page }) => {
   const path = `/images/${image.id}?measurementId=${hka.id}`;
   const workspace = await openWorkspace(app, caseRecord, image, { measurements: [hka], path });
   await workspace.tapMenuItem("Measurement actions", "Add note");
-  await page.getByLabel("Note").fill("Patella not");
+  await page.getByRole("textbox", { name: "Note" }).fill("Patella not");
   await expect.poll(() => app.selectRows("SELECT id FROM drafts")).toHaveLength(1);
 
   await page.goto(path);
   await workspace.tapMenuItem("Measurement actions", "Add note");
 
-  await expect(page.getByLabel("Note")).toHaveValue("Patella not");
+  await expect(page.getByRole("textbox", { name: "Note" })).toHaveValue("Patella not");
 });
 
 test("a held nudge button repeats, and is one undo step", async ({ app, page }) => {
@@ -184,7 +184,14 @@ test("an upward swipe expands the panel", async ({ app, page }) => {
   const { x, y } = await app.getText("Show details").boundingBox();
   const session = await page.context().newCDPSession(page);
 
-  await session.send("Input.synthesizeScrollGesture", { x, y, yDistance: -80, gestureSourceType: "touch" });
+  await session.send("Input.dispatchTouchEvent", { type: "touchStart", touchPoints: [{ x, y }] });
+  for (const distance of [20, 40, 80]) {
+    await session.send("Input.dispatchTouchEvent", {
+      type: "touchMove",
+      touchPoints: [{ x, y: y - distance }],
+    });
+  }
+  await session.send("Input.dispatchTouchEvent", { type: "touchEnd", touchPoints: [] });
 
   await expect(app.getButton("Hide details")).toBeVisible();
 });

@@ -30,7 +30,7 @@ interface EditorOptions {
 }
 
 /** The text being typed. `position` is null for the selected annotation's text. */
-export interface TextRequest {
+interface TextRequest {
   position: Point | null;
   initialText: string;
 }
