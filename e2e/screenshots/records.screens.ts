@@ -63,7 +63,7 @@ test("library", async ({ app, page }) => {
   await page.getByRole("searchbox").fill("elbow");
   await captureWhenVisible(app, "No matching cases", "library-no-matches");
   await app.tapButton("Show all cases");
-  await swipeRow(app, "touch");
+  await swipeRow(app);
   await captureWhenVisible(app, /^Delete$/, "library-swipe");
   await app.tapButton(/^Revision/);
   await captureWhenVisible(app, "Add radiograph", "case-detail-empty");

@@ -4,19 +4,11 @@ const STEP_COUNT = 8;
 const STEP_LENGTH = 20;
 const REST_DURATION_MS = 150;
 
-/** Swipes the first row of the library to the left, once it accepts swipes. */
-export async function swipeRow({ page }: AppDriver, device: "touch" | "mouse") {
+/** Swipes the first row of the library to the left. */
+export async function swipeRow({ page }: AppDriver) {
   const bounds = (await page.getByTestId("swipe-to-delete").first().boundingBox())!;
   const x = bounds.x + bounds.width * 0.7;
   const y = bounds.y + bounds.height / 2;
-
-  if (device === "mouse") {
-    await page.mouse.move(x, y);
-    await page.mouse.down();
-    await page.mouse.move(x - STEP_COUNT * STEP_LENGTH, y, { steps: STEP_COUNT });
-    await page.mouse.up();
-    return;
-  }
 
   const session = await page.context().newCDPSession(page);
   await session.send("Input.dispatchTouchEvent", { type: "touchStart", touchPoints: [{ x, y }] });

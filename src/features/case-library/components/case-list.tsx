@@ -4,7 +4,6 @@ import { useWindowLayout } from "../../../hooks/use-window-layout";
 import { sizes, spacing } from "../../../theme/tokens";
 import type { CaseFilter } from "../domain/case-filter";
 import type { CaseSummary } from "../domain/case-summary";
-import { useSwipeToDelete } from "../hooks/use-swipe-to-delete";
 import { CaseRow } from "./case-row";
 
 const MIN_COLUMN_WIDTH = 370;
@@ -26,7 +25,6 @@ interface CaseListProps {
 export function CaseList({ filter, summaries, emptyState, onEndReached }: CaseListProps): ReactElement {
   const { width, height } = useWindowDimensions();
   const { isWide } = useWindowLayout();
-  const SwipeToDelete = useSwipeToDelete();
   const columnCount = isWide ? Math.floor(Math.min(width, sizes.contentMaxWidth) / MIN_COLUMN_WIDTH) : 1;
   const cellWidth: DimensionValue = `${100 / columnCount}%`;
   const visibleRowCount = Math.max(1, Math.ceil((height - MIN_BARS_HEIGHT) / MIN_ROW_HEIGHT));
@@ -45,7 +43,7 @@ export function CaseList({ filter, summaries, emptyState, onEndReached }: CaseLi
       data={summaries}
       renderItem={({ item }) => (
         <View style={[styles.cell, { width: cellWidth }]}>
-          <CaseRow summary={item} SwipeToDelete={SwipeToDelete} />
+          <CaseRow summary={item} />
         </View>
       )}
       ListEmptyComponent={emptyState}

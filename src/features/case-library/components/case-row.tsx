@@ -1,5 +1,5 @@
 import Trash from "lucide-react-native/icons/trash-2";
-import { memo, useState, type ComponentType, type ReactElement } from "react";
+import { memo, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { IconButton } from "../../../components/icon-button";
@@ -8,19 +8,17 @@ import { spacing } from "../../../theme/tokens";
 import { useDeleteCase } from "../../cases/hooks/use-delete-case";
 import type { CaseSummary } from "../domain/case-summary";
 import { CaseCard } from "./case-card";
-import type { SwipeToDeleteProps } from "./swipe-to-delete";
+import { SwipeToDelete } from "./swipe-to-delete";
 
 interface CaseRowProps {
   summary: CaseSummary;
-  /** Undefined until its module has loaded. */
-  SwipeToDelete: ComponentType<SwipeToDeleteProps> | undefined;
 }
 
 /** On a phone, every shape of an icon is a native view. An invisible button needs none. */
 const EmptyIcon = (): null => null;
 
 /** A finger swipes to delete, a screen reader has an action, and hover or keyboard focus shows a button. */
-export const CaseRow = memo(function CaseRow({ summary, SwipeToDelete }: CaseRowProps): ReactElement {
+export const CaseRow = memo(function CaseRow({ summary }: CaseRowProps): ReactElement {
   const { t } = useTranslation("cases");
   const navigation = useAppNavigation();
   const deleteCase = useDeleteCase(summary);
@@ -30,24 +28,19 @@ export const CaseRow = memo(function CaseRow({ summary, SwipeToDelete }: CaseRow
   const isButtonVisible = (isHovered || isButtonFocused) && !isSwiped;
 
   function openCase(): void {
-    // A mouse drag ends with a click on the card.
-    if (!isSwiped) navigation.navigate("CaseDetail", { caseId: summary.id });
+    navigation.navigate("CaseDetail", { caseId: summary.id });
   }
 
-  const card = <CaseCard summary={summary} onOpen={openCase} onDelete={deleteCase} />;
   return (
     <View
       onPointerEnter={(event) => setIsHovered(event.nativeEvent.pointerType === "mouse")}
       onPointerLeave={() => setIsHovered(false)}
       style={styles.row}
     >
-      {SwipeToDelete ? (
-        <SwipeToDelete isSwiped={isSwiped} onSwipedChange={setIsSwiped} onDelete={deleteCase}>
-          {card}
-        </SwipeToDelete>
-      ) : (
-        card
-      )}
+      <SwipeToDelete isSwiped={isSwiped} onSwipedChange={setIsSwiped} onDelete={deleteCase}>
+        <CaseCard summary={summary} onOpen={openCase} onDelete={deleteCase} />
+      </SwipeToDelete>
+
       <View
         onFocus={() => setIsButtonFocused(true)}
         onBlur={() => setIsButtonFocused(false)}

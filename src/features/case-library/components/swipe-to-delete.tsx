@@ -1,18 +1,16 @@
-import Trash from "lucide-react-native/icons/trash-2";
-import type { ReactElement, ReactNode } from "react";
+import Trash from "lucide-react-native/icons/trash";
+import { useRef, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
-import { GestureHandlerRootView } from "react-native-gesture-handler";
-import Swipeable, { type SwipeableMethods } from "react-native-gesture-handler/ReanimatedSwipeable";
+import { ScrollView } from "react-native";
 import { AppText } from "../../../components/app-text";
 import { Icon } from "../../../components/icon";
 import { Touchable } from "../../../components/touchable";
 import { createStylesHook } from "../../../theme/surface";
 import { radii, spacing } from "../../../theme/tokens";
 
-const ACTION_WIDTH = 104;
+const SWIPE_DISTANCE = 104;
 
-export interface SwipeToDeleteProps {
+interface SwipeToDeleteProps {
   /** True from the start of a swipe until the row has closed again. */
   isSwiped: boolean;
   onSwipedChange: (isSwiped: boolean) => void;
@@ -20,6 +18,7 @@ export interface SwipeToDeleteProps {
   children: ReactNode;
 }
 
+/** Built on a snapping scroll view, because gesture-handler's `Swipeable` would add Reanimated to start-up. */
 export function SwipeToDelete({
   isSwiped,
   onSwipedChange,
@@ -28,47 +27,51 @@ export function SwipeToDelete({
 }: SwipeToDeleteProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const scrollViewRef = useRef<ScrollView>(null);
 
-  function renderAction(swipeable: SwipeableMethods): ReactElement {
-    function handlePress(): void {
-      swipeable.close();
-      onDelete();
-    }
-    return (
-      <View style={styles.actionFrame}>
-        {isSwiped && (
-          <Touchable onPress={handlePress} style={styles.action}>
-            <Icon icon={Trash} color="onDanger" />
-            <AppText variant="label" color="onDanger" maxFontSizeMultiplier={1.3}>
-              {t("actions.delete")}
-            </AppText>
-          </Touchable>
-        )}
-      </View>
-    );
+  function handlePress(): void {
+    scrollViewRef.current?.scrollTo({ x: 0 });
+    onDelete();
   }
 
   return (
-    <GestureHandlerRootView testID="swipe-to-delete" style={styles.fill}>
-      <Swipeable
-        overshootRight={false}
-        renderRightActions={(_progress, _translation, swipeable) => renderAction(swipeable)}
-        onSwipeableOpenStartDrag={() => onSwipedChange(true)}
-        onSwipeableClose={() => onSwipedChange(false)}
-        containerStyle={styles.fill}
-        childrenContainerStyle={styles.fill}
-      >
-        {children}
-      </Swipeable>
-    </GestureHandlerRootView>
+    <ScrollView
+      ref={scrollViewRef}
+      testID="swipe-to-delete"
+      horizontal
+      bounces={false}
+      overScrollMode="never"
+      scrollsToTop={false}
+      showsHorizontalScrollIndicator={false}
+      snapToInterval={SWIPE_DISTANCE}
+      decelerationRate="fast"
+      keyboardShouldPersistTaps="handled"
+      scrollEventThrottle={16}
+      onScroll={(event) => onSwipedChange(event.nativeEvent.contentOffset.x > 0)}
+      contentContainerStyle={styles.content}
+    >
+      {children}
+      {isSwiped && (
+        <Touchable onPress={handlePress} style={styles.action}>
+          <Icon icon={Trash} color="onDanger" />
+          <AppText variant="label" color="onDanger" maxFontSizeMultiplier={1.3}>
+            {t("actions.delete")}
+          </AppText>
+        </Touchable>
+      )}
+    </ScrollView>
   );
 }
 
 const useStyles = createStylesHook((palette) => ({
-  fill: { flexGrow: 1 },
-  actionFrame: { width: ACTION_WIDTH, paddingLeft: spacing.sm },
+  // The row fills the visible width, and the action lies in the padding beyond it.
+  content: { flexDirection: "column", boxSizing: "content-box", width: "100%", paddingRight: SWIPE_DISTANCE },
   action: {
-    flex: 1,
+    position: "absolute",
+    top: 0,
+    right: 0,
+    bottom: 0,
+    width: SWIPE_DISTANCE - spacing.sm,
     alignItems: "center",
     justifyContent: "center",
     gap: spacing.xs,
