@@ -8,6 +8,14 @@ import { HighlightedText } from "./highlighted-text";
 import { PreviewFigures } from "./preview-figures";
 import { PreviewTable } from "./preview-table";
 
+function MutedText({ text }: { text: string }): ReactElement {
+  return (
+    <AppText variant="small" color="textMuted">
+      {text}
+    </AppText>
+  );
+}
+
 function PreviewFields({ fields }: BlockOfKind<"fields">): ReactElement {
   const styles = useStyles();
   return (
@@ -16,9 +24,7 @@ function PreviewFields({ fields }: BlockOfKind<"fields">): ReactElement {
         const ValueText = isUserText ? HighlightedText : AppText;
         return (
           <View key={label} style={styles.field}>
-            <AppText variant="small" color="textMuted">
-              {label}
-            </AppText>
+            <MutedText text={label} />
             <ValueText variant={isLarge ? "value" : "captionStrong"}>{value}</ValueText>
           </View>
         );
@@ -43,9 +49,7 @@ export const PreviewBlock = memo(function PreviewBlock({ block, width }: Preview
           <AppText variant="section" color="primary">
             {block.appName}
           </AppText>
-          <AppText variant="small" color="textMuted">
-            {block.details}
-          </AppText>
+          <MutedText text={block.details} />
         </View>
       );
     case "title":
@@ -60,9 +64,7 @@ export const PreviewBlock = memo(function PreviewBlock({ block, width }: Preview
       return (
         <View style={styles.titleRow}>
           <AppText variant="label">{block.text}</AppText>
-          <AppText variant="small" color="textMuted">
-            {block.details}
-          </AppText>
+          <MutedText text={block.details} />
         </View>
       );
     case "banner":
@@ -84,18 +86,12 @@ export const PreviewBlock = memo(function PreviewBlock({ block, width }: Preview
     case "userText":
       return (
         <View>
-          <AppText variant="small" color="textMuted">
-            {block.label}
-          </AppText>
+          <MutedText text={block.label} />
           <HighlightedText>{block.userText}</HighlightedText>
         </View>
       );
     case "note":
-      return (
-        <AppText variant="small" color="textMuted">
-          {block.text}
-        </AppText>
-      );
+      return <MutedText text={block.text} />;
     case "warning":
       return (
         <View style={[styles.panel, styles.warning]}>
