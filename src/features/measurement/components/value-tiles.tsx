@@ -66,6 +66,10 @@ export function ValueTiles({ values }: { values: readonly FormattedValue[] }): R
     const remarks = [value.direction, value.isUncalibrated ? t("uncalibrated") : value.statusText];
     return tileValues.length > 1 ? remarks.filter(Boolean).join("\n") : joinDetails(remarks);
   };
+  const getAccessibleName = ({ name, text, statusText, rangeText }: FormattedValue): string => {
+    const reference = tileValues.length === 1 && rangeText && t("range.reference", { range: rangeText });
+    return [name, text, statusText, reference].filter(Boolean).join(", ");
+  };
   return (
     <View style={styles.row}>
       {tileValues.map((value) => (
@@ -76,7 +80,7 @@ export function ValueTiles({ values }: { values: readonly FormattedValue[] }): R
           unitSuffix={value.unitSuffix}
           isOutOfRange={value.isOutOfRange}
           caption={getCaption(value)}
-          accessibleName={[value.name, value.text, value.statusText].filter(Boolean).join(", ")}
+          accessibleName={getAccessibleName(value)}
         >
           {tileValues.length === 1 && <TileGauge value={value} />}
         </ValueTile>
