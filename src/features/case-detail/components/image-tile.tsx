@@ -14,16 +14,17 @@ interface ImageTileProps {
   image: CaseImage;
   /** The 1-based position among the images of its stage. */
   position: number;
+  isFullResolution: boolean;
 }
 
-export function ImageTile({ image, position }: ImageTileProps): ReactElement {
+export function ImageTile({ image, position, isFullResolution }: ImageTileProps): ReactElement {
   const { t } = useTranslation(["caseDetail", "common"]);
   const navigation = useAppNavigation();
   const name = t("images.name", { stage: t(`common:stages.${image.stage}`), position });
   return (
     <View>
       <Touchable aria-label={name} onPress={() => navigation.navigate("Workspace", { imageId: image.id })}>
-        <ImageThumbnail path={image.thumbPath} style={styles.thumbnail} />
+        <ImageThumbnail path={isFullResolution ? image.filePath : image.thumbPath} style={styles.thumbnail} />
       </Touchable>
       <ImageCaption image={image} />
       <Touchable

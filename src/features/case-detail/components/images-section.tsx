@@ -19,6 +19,8 @@ import { EmptySection } from "./empty-section";
 import { ImageTile } from "./image-tile";
 
 const INITIAL_ROW_COUNT = 2;
+/** The thumbnail of a long-leg film is narrower than its tile. A few stored images are cheap enough to decode. */
+const MAX_FULL_RESOLUTION_COUNT = 3;
 
 interface StageImagesProps {
   stage: Stage;
@@ -43,7 +45,12 @@ function StageImages({ stage, images }: StageImagesProps): ReactElement | null {
         {(visibleImages) => (
           <TileGrid columnCount={columnSpan}>
             {visibleImages.map((image) => (
-              <ImageTile key={image.id} image={image} position={stageImages.indexOf(image) + 1} />
+              <ImageTile
+                key={image.id}
+                image={image}
+                position={stageImages.indexOf(image) + 1}
+                isFullResolution={images.length <= MAX_FULL_RESOLUTION_COUNT}
+              />
             ))}
           </TileGrid>
         )}
