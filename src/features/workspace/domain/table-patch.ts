@@ -48,6 +48,8 @@ export function applyTablePatch<Entity extends Identified>(
 ): Entity[] {
   const remainingRecords = records
     .filter((record) => !deletedIds.includes(record.id))
-    .map((record) => (record.id in updatedFieldsById ? { ...record, ...updatedFieldsById[record.id] } : record));
+    .map((record) =>
+      record.id in updatedFieldsById ? { ...record, ...updatedFieldsById[record.id] } : record,
+    );
   return [...remainingRecords, ...insertedRecords];
 }
