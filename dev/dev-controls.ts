@@ -4,12 +4,12 @@ import type { SqlConnection, SqlExecutor } from "../src/core/database/sql";
 import type { AppServices } from "../src/core/services/app-services";
 import { runFileTransaction } from "../src/core/storage/file-transaction";
 import { openStorage } from "../src/core/storage/open-storage";
-import { insertRecords, type SeedRecords } from "./seed/insert-records";
+import { insertRecords, type RecordSet } from "../src/features/archive/data/insert-records";
 import { applySwitches } from "./switches/apply-switches";
 import type { Switches } from "./switches/switches";
 
 export interface Seed {
-  records: SeedRecords;
+  records: RecordSet;
   /** Each content, in base64, is written to all of its store paths. */
   files: { paths: string[]; content: string }[];
 }

@@ -1,5 +1,5 @@
 import { buildMeasurement } from "./measurement-builders";
-import type { SeedRecords } from "./insert-records";
+import type { RecordSet } from "../../src/features/archive/data/insert-records";
 import { buildCase, buildImage } from "./record-builders";
 
 const VISITS = [
@@ -13,7 +13,7 @@ const VISITS = [
 ] as const;
 
 /** A double curve that progresses for two years and is then fused. Values are set, not computed from points. */
-export function buildScoliosisCase(): SeedRecords {
+export function buildScoliosisCase(): RecordSet {
   const caseRecord = buildCase({
     label: "Adolescent scoliosis",
     side: "NA",

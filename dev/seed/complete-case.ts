@@ -1,10 +1,10 @@
-import type { SeedRecords } from "./insert-records";
+import type { RecordSet } from "../../src/features/archive/data/insert-records";
 import { buildMeasurement } from "./measurement-builders";
 import { buildDoubleLevelPlan, buildPlan } from "./plan-builders";
 import { buildCase, buildFollowUp, buildImage, createSeedId, SEED_INSTANT } from "./record-builders";
 
 /** Returns a case with at least one record of every kind, and every kind of reference between them. */
-export function buildCompleteCase(label = "Right knee HTO"): Required<SeedRecords> {
+export function buildCompleteCase(label = "Right knee HTO"): Required<RecordSet> {
   const caseRecord = buildCase({
     label,
     initials: "AB",

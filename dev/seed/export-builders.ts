@@ -1,7 +1,7 @@
 import type { CaseImage } from "../../src/features/images/domain/case-image";
 import type { CaseContents } from "../../src/features/report/domain/case-contents";
 import { buildAnnotation } from "./annotation-builders";
-import type { SeedRecords } from "./insert-records";
+import type { RecordSet } from "../../src/features/archive/data/insert-records";
 import { buildMeasurement } from "./measurement-builders";
 import { buildPlan } from "./plan-builders";
 import { buildCase, buildFollowUp, buildImage } from "./record-builders";
@@ -32,6 +32,6 @@ export function buildCaseWithText(text: string, imageOverrides: Partial<CaseImag
   };
 }
 
-export function convertToSeedRecords({ caseRecord, findings, ...records }: CaseContents): SeedRecords {
+export function convertToRecordSet({ caseRecord, findings, ...records }: CaseContents): RecordSet {
   return { ...records, cases: [caseRecord], findings: findings ? [findings] : [] };
 }

@@ -5,7 +5,7 @@ import type { Case } from "../../src/features/cases/domain/case";
 import type { Calibration } from "../../src/features/images/domain/image-calibration";
 import { buildAnnotation } from "./annotation-builders";
 import { buildCompleteCase } from "./complete-case";
-import type { SeedRecords } from "./insert-records";
+import type { RecordSet } from "../../src/features/archive/data/insert-records";
 import { buildMeasurement } from "./measurement-builders";
 import { buildImage } from "./record-builders";
 
@@ -24,7 +24,7 @@ const VERTICAL_LINE = { start: { x: 100, y: 100 }, end: { x: 130, y: 900 } };
  * A complete case that also has every form of calibration and annotation, a vertical and reference values.
  * The files in dev/fixtures hold this case, and their tests compare them with it.
  */
-export function buildVariedCase(): Required<SeedRecords> {
+export function buildVariedCase(): Required<RecordSet> {
   const records = buildCompleteCase();
   const caseRecord = records.cases[0] as Case;
   const ballImage = buildImage(caseRecord, {

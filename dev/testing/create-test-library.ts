@@ -5,7 +5,7 @@ import { createUniquePath, TEMPORARY_DIRECTORY } from "../../src/core/services/f
 import { importArchive, type CaseOutcome } from "../../src/features/archive/data/import-archive";
 import { loadCaseContents } from "../../src/features/report/data/load-case-contents";
 import type { CaseContents } from "../../src/features/report/domain/case-contents";
-import type { SeedRecords } from "../seed/insert-records";
+import type { RecordSet } from "../../src/features/archive/data/insert-records";
 import { createMemoryArchiver } from "../stand-ins/archive/memory-archiver";
 import { createSharpImageEditor } from "../stand-ins/image/sharp-image-editor";
 import { createTestStorage, type TestStorage } from "./create-test-storage";
@@ -30,7 +30,7 @@ async function getGrayJpeg(width: number, height: number): Promise<Uint8Array> {
 }
 
 /** Opens in-memory storage that holds `records` with real JPEG files, and the services that archives need. */
-export async function createTestLibrary(records: SeedRecords = {}): Promise<TestLibrary> {
+export async function createTestLibrary(records: RecordSet = {}): Promise<TestLibrary> {
   const storage = await createTestStorage(records);
   const { fileStore, files } = storage;
   for (const { filePath, widthPx, heightPx } of records.images ?? [])

@@ -1,7 +1,7 @@
 import type { CoreServices } from "../../src/core/services/core-services";
 import type { AppStorage } from "../../src/core/storage/app-storage";
 import { openStorage } from "../../src/core/storage/open-storage";
-import { insertRecords, type SeedRecords } from "../seed/insert-records";
+import { insertRecords, type RecordSet } from "../../src/features/archive/data/insert-records";
 import { createMemoryDatabase } from "../stand-ins/core/memory-database";
 import { createMemoryFileStore } from "../stand-ins/core/memory-file-store";
 
@@ -15,7 +15,7 @@ export interface TestStorage extends AppStorage {
 }
 
 /** Opens in-memory storage that holds `records`. Each image file contains its own path as text. */
-export async function createTestStorage(records: SeedRecords = {}): Promise<TestStorage> {
+export async function createTestStorage(records: RecordSet = {}): Promise<TestStorage> {
   const files = new Map<string, Uint8Array>();
   const storageServices = {
     database: createMemoryDatabase(),

@@ -3,7 +3,7 @@ import type { Point } from "../../src/core/geometry/point";
 import type { CaseImage } from "../../src/features/images/domain/case-image";
 import { loadImageRecords } from "../../src/features/workspace/data/load-image-records";
 import type { ImageRecords } from "../../src/features/workspace/domain/image-records";
-import type { SeedRecords } from "../seed/insert-records";
+import type { RecordSet } from "../../src/features/archive/data/insert-records";
 import type { Switches } from "../switches/switches";
 import { layOutCanvas, tapCanvas } from "./canvas-events";
 import { renderApp } from "./render-app";
@@ -15,7 +15,7 @@ interface OpenWorkspace {
 }
 
 /** Starts the app and opens `image`, the only image of the only case in `records`. */
-export async function openWorkspace(image: CaseImage, records: SeedRecords): Promise<OpenWorkspace> {
+export async function openWorkspace(image: CaseImage, records: RecordSet): Promise<OpenWorkspace> {
   const { storage, switches } = await renderApp({ ...records, images: [image] });
   await pressButtons(new RegExp(`^${records.cases?.[0]?.label}`), "Pre-op image 1");
   await layOutCanvas(image);

@@ -2,7 +2,7 @@ import { readFile } from "node:fs/promises";
 import { render } from "@testing-library/react-native";
 import { App } from "../../src/app";
 import type { AppServices } from "../../src/core/services/app-services";
-import type { SeedRecords } from "../seed/insert-records";
+import type { RecordSet } from "../../src/features/archive/data/insert-records";
 import { createMemoryArchiver } from "../stand-ins/archive/memory-archiver";
 import { createCanvasStandIns } from "../stand-ins/canvas/create-canvas-stand-ins";
 import { TextDateField } from "../stand-ins/core/text-date-field";
@@ -35,7 +35,7 @@ export function createTestServices({ storageServices, fileStore, files }: TestSt
 
 /** Starts the whole app on in-memory storage that holds `records`. */
 export async function renderApp(
-  records: SeedRecords = {},
+  records: RecordSet = {},
   serviceOverrides: Partial<AppServices> = {},
 ): Promise<RenderedApp> {
   const storage = await createTestStorage(records);

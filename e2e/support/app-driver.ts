@@ -1,11 +1,11 @@
 import { expect, type Page } from "@playwright/test";
 import sharp from "sharp";
 import type { Seed } from "../../dev/dev-controls";
-import type { SeedRecords } from "../../dev/seed/insert-records";
+import type { RecordSet } from "../../src/features/archive/data/insert-records";
 import type { Switches } from "../../dev/switches/switches";
 import type { CaseImage } from "../../src/features/images/domain/case-image";
 
-interface StartOptions extends SeedRecords {
+interface StartOptions extends RecordSet {
   /** The address of the first screen. */
   path?: string;
   /** Returns an image's content, as a file path or as bytes. Images are plain gray by default. */

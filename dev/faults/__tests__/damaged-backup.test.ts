@@ -1,5 +1,5 @@
 import { buildCompleteCase } from "../../seed/complete-case";
-import { insertRecords } from "../../seed/insert-records";
+import { insertRecords } from "../../../src/features/archive/data/insert-records";
 import { createTestLibrary, importZipBytes } from "../../testing/create-test-library";
 import { createBackup } from "../user-flows";
 

@@ -6,7 +6,7 @@ const translators = new WeakMap<I18n, Translator>();
 
 function createCachedTranslator(i18n: I18n): Translator {
   const texts = new Map<string, unknown>();
-  return function translate(...parameters: Parameters<Translator>) {
+  return function translateKey(...parameters: Parameters<Translator>) {
     const cacheKey = i18n.language + JSON.stringify(parameters);
     if (!texts.has(cacheKey)) texts.set(cacheKey, i18n.t(...parameters));
     return texts.get(cacheKey);

@@ -1,6 +1,6 @@
 import { screen, waitFor } from "@testing-library/react-native";
-import { buildCaseWithText, convertToSeedRecords } from "../../../../../dev/seed/export-builders";
-import type { SeedRecords } from "../../../../../dev/seed/insert-records";
+import { buildCaseWithText, convertToRecordSet } from "../../../../../dev/seed/export-builders";
+import type { RecordSet } from "../../../archive/data/insert-records";
 import { buildMeasurement } from "../../../../../dev/seed/measurement-builders";
 import { buildCase } from "../../../../../dev/seed/record-builders";
 import { renderApp } from "../../../../../dev/testing/render-app";
@@ -11,7 +11,7 @@ const TEXT_CASE = {
   cases: [buildCase({ label: "Knee", initials: "NO", age: 54, notes: "NO has no infection" })],
 };
 
-async function openExport(records: SeedRecords) {
+async function openExport(records: RecordSet) {
   const { services, switches } = await renderApp(records);
   await pressControl("button", /^Knee/);
   await pressControl("button", "Export");
@@ -62,13 +62,13 @@ test.each(["isExportFailing", "isShareRefused", "isStorageFull"])(
 );
 
 test("locks the options during an export", async () => {
-  await openExport(convertToSeedRecords(buildCaseWithText("Knee")));
+  await openExport(convertToRecordSet(buildCaseWithText("Knee")));
   await pressControl("button", "Export PDF");
   expect(screen.getByRole("switch")).toBeDisabled();
 });
 
 test("Cancel ends an export without a share or an error", async () => {
-  const { shareFile } = await openExport(convertToSeedRecords(buildCaseWithText("Knee")));
+  const { shareFile } = await openExport(convertToRecordSet(buildCaseWithText("Knee")));
   await pressControl("button", "Export PDF");
   await pressControl("button", "Cancel");
   await screen.findByText("Export PDF");
@@ -82,14 +82,14 @@ test("the ZIP's preview shows a practice note, which only case.json carries", as
   contents.measurements.push(
     buildMeasurement(contents.images[0], { role: "practice", referenceId, note: "Second try on QZ" }),
   );
-  await openExport(convertToSeedRecords(contents));
+  await openExport(convertToRecordSet(contents));
   await pressControl("radio", /ZIP/);
   expect(screen.getByText("Second try on […]")).toBeOnTheScreen();
 });
 
 describe("after an area is hidden", () => {
   async function hideArea(reloadCase: () => Promise<never>) {
-    await openExport(convertToSeedRecords(buildCaseWithText("Knee")));
+    await openExport(convertToRecordSet(buildCaseWithText("Knee")));
     await pressButtons(/^Hide area/, "Add area");
     jest.spyOn(caseContentsLoader, "loadCaseContents").mockImplementation(reloadCase);
     await pressButtons("Save");
