@@ -52,7 +52,7 @@ function CutResult({ cut, isOnlyCut }: { cut: SolvedCut; isOnlyCut: boolean }): 
           variant={variant}
         />
       </View>
-      <View style={styles.wedge}>
+      <View style={cut.wedgeMm === null ? styles.calibrateButton : styles.wedge}>
         {cut.wedgeMm === null ? (
           <CalibrateButton label={wedge} />
         ) : (
@@ -122,7 +122,8 @@ const styles = StyleSheet.create({
   results: { gap: spacing.xxs },
   row: { flexDirection: "row", flexWrap: "wrap", alignItems: "flex-end", columnGap: spacing.sm },
   correction: { minWidth: "30%" },
-  // With large text the cut length wraps, so that the wedge height keeps its unit beside it.
-  wedge: { flexGrow: 1, flexBasis: "40%", alignItems: "flex-start" },
+  // Never shrinks: with large text it takes a row of its own, so that the wedge height keeps its unit.
+  wedge: { flexGrow: 1, maxWidth: "100%" },
+  calibrateButton: { flexGrow: 1, flexBasis: "40%", alignItems: "flex-start" },
   angles: { flexDirection: "row", flexWrap: "wrap", justifyContent: "space-between", columnGap: spacing.sm },
 });
