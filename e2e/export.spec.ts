@@ -1,7 +1,7 @@
 import { strFromU8, unzipSync } from "fflate";
 import sharp from "sharp";
 import { buildAnnotation } from "../dev/seed/annotation-builders";
-import { buildCaseWithText, convertToSeedRecords, USER_TEXT_COUNT } from "../dev/seed/export-builders";
+import { buildCaseWithText, convertToRecordSet, USER_TEXT_COUNT } from "../dev/seed/export-builders";
 import { buildMeasurement, buildPoints } from "../dev/seed/measurement-builders";
 import { buildDoubleLevelPlan } from "../dev/seed/plan-builders";
 import { buildImage } from "../dev/seed/record-builders";
@@ -22,7 +22,7 @@ const isLabelBackground = (red: number, green: number, blue: number) =>
 
 function openExport(app: AppDriver, contents: CaseContents, imageSource?: Buffer) {
   const path = `/cases/${contents.caseRecord.id}/export`;
-  return app.startApp({ ...convertToSeedRecords(contents), path, getImageSource: () => imageSource });
+  return app.startApp({ ...convertToRecordSet(contents), path, getImageSource: () => imageSource });
 }
 
 /** A case with one image that nothing is drawn on. */

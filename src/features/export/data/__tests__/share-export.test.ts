@@ -1,5 +1,5 @@
 import { strFromU8, unzipSync } from "fflate";
-import { buildCaseWithText, convertToSeedRecords } from "../../../../../dev/seed/export-builders";
+import { buildCaseWithText, convertToRecordSet } from "../../../../../dev/seed/export-builders";
 import { createMemoryArchiver } from "../../../../../dev/stand-ins/archive/memory-archiver";
 import { createExportStandIns } from "../../../../../dev/stand-ins/export/create-export-stand-ins";
 import { createTestReportContext } from "../../../../../dev/testing/create-test-report-context";
@@ -14,7 +14,7 @@ const IMAGE_SIZE = { width: 1000, height: 2400 };
 
 async function prepareExport(format: ExportFormat, { isAnonymized = true, redactions = [NAME_RECT] } = {}) {
   const contents = buildCaseWithText("QZ knee", { redactions });
-  const storage = await createTestStorage(convertToSeedRecords(contents));
+  const storage = await createTestStorage(convertToRecordSet(contents));
   const { fileStore, files } = storage;
   const context = await createTestReportContext(contents, { isAnonymized });
   const services = createExportStandIns(fileStore);
