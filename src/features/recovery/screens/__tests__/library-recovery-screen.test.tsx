@@ -1,4 +1,4 @@
-import { fireEvent, render, screen } from "@testing-library/react-native";
+import { fireEvent, render, screen, within } from "@testing-library/react-native";
 import { Image } from "react-native";
 import {
   createDamagedDatabase,
@@ -85,8 +85,8 @@ test("the workspace says what to do when its image file is missing", async () =>
   await pressButtons(/^First case/, "Pre-op image 1");
   await layOutCanvas(image);
 
-  const isStoredImage = (element) => element.props.source?.uri?.endsWith(image.filePath);
-  fireEvent(screen.UNSAFE_getAllByType(Image).find(isStoredImage), "error");
+  const canvas = within(screen.getByTestId("canvas-image", { includeHiddenElements: true }));
+  fireEvent(canvas.UNSAFE_getByType(Image), "error");
 
   expect(await screen.findByText(/Restore the case from a backup/)).toBeOnTheScreen();
 });
