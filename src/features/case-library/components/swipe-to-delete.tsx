@@ -30,7 +30,8 @@ export function SwipeToDelete({
   const scrollViewRef = useRef<ScrollView>(null);
 
   function handlePress(): void {
-    scrollViewRef.current?.scrollTo({ x: 0 });
+    // The confirmation dialog would interrupt an animated scroll and leave the row open.
+    scrollViewRef.current?.scrollTo({ x: 0, animated: false });
     onDelete();
   }
 
