@@ -1,5 +1,4 @@
-import { fireEvent, render, screen, within } from "@testing-library/react-native";
-import { Image } from "react-native";
+import { fireEvent, render, screen } from "@testing-library/react-native";
 import {
   createDamagedDatabase,
   createDatabaseFromBytes,
@@ -85,8 +84,7 @@ test("the workspace says what to do when its image file is missing", async () =>
   await pressButtons(/^First case/, "Pre-op image 1");
   await layOutCanvas(image);
 
-  const canvas = within(screen.getByTestId("canvas-image", { includeHiddenElements: true }));
-  fireEvent(canvas.UNSAFE_getByType(Image), "error");
+  fireEvent(screen.getByTestId("canvas-image", { includeHiddenElements: true }), "error");
 
   expect(await screen.findByText(/Restore the case from a backup/)).toBeOnTheScreen();
 });
