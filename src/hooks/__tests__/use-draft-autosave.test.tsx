@@ -10,8 +10,8 @@ const CONTENT = { label: "Left knee" };
 async function renderAutosave() {
   const storage = await createTestStorage();
   const addEventListener = jest.spyOn(AppState, "addEventListener");
-  const wrapper = ({ children }) => <StorageContext value={storage}>{children}</StorageContext>;
-  const { result } = renderHook(() => useDraftAutosave(SCOPE, CONTENT), { wrapper });
+  const StorageProvider = ({ children }) => <StorageContext value={storage}>{children}</StorageContext>;
+  const { result } = renderHook(() => useDraftAutosave(SCOPE, CONTENT), { wrapper: StorageProvider });
   const [, listener] = addEventListener.mock.lastCall;
   return {
     ...result.current,
